@@ -1,0 +1,1 @@
+"""Pydantic bodies of HTTP requests, HTTP responses and socket events."""

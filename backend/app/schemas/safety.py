@@ -1,0 +1,26 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from app.models.enums import ReportContext, ReportReason
+from app.schemas.base import Schema
+from app.schemas.fields import NotBlank, Trimmed, WithoutNul
+
+
+class ReportRequest(Schema):
+    reported_id: UUID
+    context: ReportContext
+    reason: ReportReason
+    note: Annotated[str, Trimmed, Field(max_length=500), WithoutNul, NotBlank] | None = None
+
+
+class BlockRequest(Schema):
+    blocked_id: UUID
+
+
+class BlockedMember(Schema):
+    user_id: UUID
+    name: str
+    created_at: datetime
