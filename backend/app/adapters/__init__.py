@@ -1,0 +1,31 @@
+from app.adapters.protocols import (
+    AdapterError,
+    Adapters,
+    AppleIdentity,
+    AppleTokenVerifier,
+    CodeSender,
+    FaceMatcher,
+    PhotoChecker,
+    PhotoCheckResult,
+    PurchaseVerifier,
+    PushNotification,
+    PushSender,
+    Translator,
+    VerifiedTransaction,
+)
+
+__all__ = [
+    "AdapterError",
+    "Adapters",
+    "AppleIdentity",
+    "AppleTokenVerifier",
+    "CodeSender",
+    "FaceMatcher",
+    "PhotoCheckResult",
+    "PhotoChecker",
+    "PurchaseVerifier",
+    "PushNotification",
+    "PushSender",
+    "Translator",
+    "VerifiedTransaction",
+]

@@ -1,0 +1,46 @@
+"""The Socket.IO server. Redis carries its events between the API processes and from the worker."""
+
+from uuid import UUID
+
+import socketio
+from redis.asyncio.connection import parse_url
+
+from app.config import Settings
+
+
+class _DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
+    async def close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            await self.server.disconnect(socket_id, namespace, ignore_queue=True)
+
+
+class _ClientManager(socketio.AsyncRedisManager, _DisconnectingManager):  # type: ignore[misc]
+    """Closing a room disconnects its sockets in every process.
+
+    The Redis manager broadcasts `close_room`, and each process passes it to the next base class.
+    """
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def create_socket_server(
+    settings: Settings, redis_options: dict[str, float]
+) -> socketio.AsyncServer:
+    # Redis publishes across database numbers, so the channel name separates deployments.
+    channel = f"socketio:{parse_url(settings.redis_url).get('db', 0)}"
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=_ClientManager(settings.redis_url, channel, redis_options=redis_options),
+        transports=["websocket"],
+        max_http_buffer_size=settings.max_socket_payload_bytes,
+        # The events of one socket are handled one at a time, in the order sent.
+        async_handlers=False,
+        # No origin check: a socket is authenticated by a token, never by a cookie.
+        cors_allowed_origins=[],
+    )

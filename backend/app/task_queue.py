@@ -1,0 +1,44 @@
+"""The Celery application, through which every process publishes tasks."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+
+from celery import Celery
+
+from app.task_names import TaskName
+
+DEFAULT_QUEUE = "default"
+# Live chat has its own queue, so that a backlog of other tasks never delays it.
+MESSAGES_QUEUE = "messages"
+
+
+class TaskQueue:
+    def __init__(self, redis_url: str, timeout_seconds: float) -> None:
+        self.celery = Celery("same_moon", broker=redis_url, set_as_current=False)
+        self.celery.conf.update(
+            broker_connection_max_retries=None,
+            broker_transport_options={
+                "max_retries": 0,
+                "socket_connect_timeout": timeout_seconds,
+                "socket_timeout": timeout_seconds,
+            },
+            task_default_queue=DEFAULT_QUEUE,
+            task_ignore_result=True,
+            task_publish_retry=False,
+            task_queues={name: {"routing_key": name} for name in (MESSAGES_QUEUE, DEFAULT_QUEUE)},
+            task_routes={TaskName.TRANSLATE_MESSAGES: {"queue": MESSAGES_QUEUE}},
+            worker_enable_remote_control=False,
+            worker_prefetch_multiplier=1,
+        )
+        # Publishing blocks. With its own threads, it never waits behind image processing.
+        self._executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="task-queue")
+
+    async def enqueue_task(self, name: TaskName, arguments: dict[str, object]) -> None:
+        # `kwargsrepr` replaces the arguments in Celery's logs and monitoring events.
+        send_task = partial(self.celery.send_task, name, kwargs=arguments, kwargsrepr="{...}")
+        await asyncio.get_running_loop().run_in_executor(self._executor, send_task)
+
+    def close(self) -> None:
+        self._executor.shutdown()
+        self.celery.close()

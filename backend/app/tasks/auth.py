@@ -1,0 +1,11 @@
+from datetime import timedelta
+
+from app.services.phone_sign_in import delete_expired_codes
+from app.services.sessions import delete_expired_sessions
+from app.task_names import TaskName
+from app.tasks.definition import TaskDefinition
+
+TASKS = [
+    TaskDefinition(TaskName.DELETE_EXPIRED_CODES, delete_expired_codes, timedelta(minutes=5)),
+    TaskDefinition(TaskName.DELETE_EXPIRED_SESSIONS, delete_expired_sessions, timedelta(hours=1)),
+]

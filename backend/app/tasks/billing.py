@@ -1,0 +1,3 @@
+from app.tasks.definition import TaskDefinition
+
+TASKS: list[TaskDefinition] = []
