@@ -1,0 +1,31 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { conversationEnded } from './conversationsSlice';
+
+/** The unsent text and the chosen writing language of each conversation. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: { texts: {}, languages: {} },
+  reducers: {
+    draftChanged: (state, { payload: { conversationId, text } }) => {
+      if (text) state.texts[conversationId] = text;
+      else delete state.texts[conversationId];
+    },
+    writingLanguageChanged: (state, { payload: { conversationId, language } }) => {
+      state.languages[conversationId] = language;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(conversationEnded, (state, { payload: conversationId }) => {
+      delete state.texts[conversationId];
+      delete state.languages[conversationId];
+    });
+  },
+  selectors: {
+    selectDraft: (state, conversationId) => state.texts[conversationId] ?? '',
+    selectWritingLanguage: (state, conversationId) => state.languages[conversationId],
+  },
+});
+
+export const { draftChanged, writingLanguageChanged } = draftsSlice.actions;
+export const { selectDraft, selectWritingLanguage } = draftsSlice.selectors;

@@ -1,0 +1,29 @@
+import { useCallback, useMemo } from 'react';
+
+import { flattenPages } from '../../api/baseApi';
+
+/** Adapts the result of an infinite query to a list screen, with the first page's other fields. */
+const usePagedList = (queryResult) => {
+  const { data, error, hasNextPage, isFetching, isFetchingNextPage, refetch } = queryResult;
+  const { fetchNextPage: requestNextPage } = queryResult;
+
+  const items = useMemo(() => flattenPages(data), [data]);
+
+  const fetchNextPage = useCallback(() => {
+    if (hasNextPage && !isFetching) requestNextPage();
+  }, [hasNextPage, isFetching, requestNextPage]);
+
+  return {
+    ...data?.pages[0],
+    items,
+    error: isFetching ? undefined : error,
+    isLoading: !data && (isFetching || !error),
+    isFetching,
+    isFetchingNextPage,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  };
+};
+
+export default usePagedList;

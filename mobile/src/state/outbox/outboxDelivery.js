@@ -1,0 +1,94 @@
+/** How each kind of outbox entry is sent, and what its outcome changes in the cached data. */
+
+import { patchAccount, selectAccount } from '../../api/accountApi';
+import { invalidateTags } from '../../api/baseApi';
+import { NETWORK_ERROR } from '../../api/client';
+import { conversationsApi } from '../../api/conversationsApi';
+import { discoveryApi } from '../../api/discoveryApi';
+import { serverDidNotRespond } from '../../api/requestEvents';
+import { conversationRead } from '../conversations/conversationsSlice';
+import { receiveLiveMessage } from '../conversations/conversationThunks';
+import { clearUnreadCount, receiveMatch, removeMatch } from '../conversations/matchesCache';
+import { profileExcluded } from '../excludedProfilesSlice';
+import { subtractLike } from './outboxSelectors';
+import { entryFailed, entryRemoved } from './outboxSlice';
+
+const { createLike, createPass, listLikes } = discoveryApi.endpoints;
+const { markConversationRead } = conversationsApi.endpoints;
+
+// These refusals show that the cached account is out of date.
+const ACCOUNT_ERROR_CODES = ['account_banned', 'account_suspended', 'limit', 'unauthorized'];
+
+const sendMessage =
+  (body) =>
+  async (dispatch, getState, { socket }) => {
+    const { data: message, error } = await socket.sendMessage(body);
+    if (message) dispatch(receiveLiveMessage(message));
+    if (error === NETWORK_ERROR) dispatch(serverDidNotRespond());
+    return error;
+  };
+
+const sendLike = (body, entryId) => async (dispatch, getState) => {
+  const { data, error } = await dispatch(createLike.initiate(body, { track: false }));
+  if (error) return error;
+
+  dispatch(profileExcluded(body.toUserId));
+  dispatch(entryRemoved(entryId));
+  dispatch(
+    patchAccount((account) => {
+      account.allowance = subtractLike(account.allowance, body);
+    }),
+  );
+  // A repeated like is free and a new day resets the count, so the server confirms a zero.
+  const { likesRemaining, priorityLikeBalance } = selectAccount(getState())?.allowance ?? {};
+  const remainingCount = body.priority ? priorityLikeBalance : likesRemaining;
+  if (remainingCount === 0) dispatch(invalidateTags(['Account']));
+  if (data.match) dispatch(receiveMatch(data.match));
+  return undefined;
+};
+
+const sendPass = (body, entryId) => async (dispatch, getState) => {
+  const { error } = await dispatch(createPass.initiate(body, { track: false }));
+  if (error) return error;
+
+  dispatch(profileExcluded(body.toUserId));
+  dispatch(entryRemoved(entryId));
+  // A blurred like has no sender, so only the server knows whether this pass removed one.
+  const likeCount = listLikes.select()(getState()).data?.pages[0].totalCount;
+  if (likeCount > 0) dispatch(invalidateTags(['Likes']));
+  return undefined;
+};
+
+const sendReadReceipt = (body, entryId) => async (dispatch) => {
+  const { error } = await dispatch(markConversationRead.initiate(body, { track: false }));
+  if (error) return error;
+
+  dispatch(entryRemoved(entryId));
+  // A list that was refetched while the receipt was queued has the previous unread count.
+  dispatch(clearUnreadCount(body));
+  return undefined;
+};
+
+const SENDERS = {
+  like: sendLike,
+  message: sendMessage,
+  pass: sendPass,
+  readReceipt: sendReadReceipt,
+};
+
+/** Sends `entry` once. A delivered entry leaves the outbox; otherwise this resolves to the error. */
+export const sendEntry = ({ id, kind, body }) => SENDERS[kind](body, id);
+
+/** Takes an entry that was refused, or that has no retry left, out of the queue. */
+export const rejectEntry = (entry, error) => (dispatch) => {
+  const { id, kind, body } = entry;
+  const needsMemberAction = kind === 'like' || kind === 'message';
+  dispatch(needsMemberAction ? entryFailed({ entry, error }) : entryRemoved(id));
+
+  // The next visit to the chat then queues a new receipt.
+  if (kind === 'readReceipt') dispatch(conversationRead({ ...body, sequence: 0 }));
+  if (ACCOUNT_ERROR_CODES.includes(error.code)) dispatch(invalidateTags(['Account']));
+  if (error.code === 'not_found') {
+    dispatch(body.toUserId ? profileExcluded(body.toUserId) : removeMatch(body.conversationId));
+  }
+};

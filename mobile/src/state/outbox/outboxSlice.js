@@ -1,0 +1,75 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { reachabilityChanged } from '../connectionSlice';
+import { conversationEnded, messagesReceived } from '../conversations/conversationsSlice';
+
+const removeEntries = (state, shouldRemove) => {
+  for (const listName of ['queuedEntries', 'failedEntries']) {
+    // An unchanged list keeps its identity, so that its subscribers do not render.
+    if (state[listName].some(shouldRemove)) {
+      state[listName] = state[listName].filter((entry) => !shouldRemove(entry));
+    }
+  }
+};
+
+const removeEntryById = (state, { payload: entryId }) =>
+  removeEntries(state, ({ id }) => id === entryId);
+
+/**
+ * Writes that the server has not confirmed yet.
+ *
+ * An entry is `{id, kind, queueKey, body, failureCount}`. Entries with the same `queueKey` are sent
+ * one at a time, in order. A failed entry also has its `error`, and waits for the member.
+ */
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: { queuedEntries: [], failedEntries: [] },
+  reducers: {
+    entryQueued: (state, { payload: entry }) => {
+      state.queuedEntries.push({ ...entry, failureCount: 0 });
+    },
+    entryRemoved: removeEntryById,
+    attemptFailed: (state, { payload: entryId }) => {
+      state.queuedEntries.find(({ id }) => id === entryId).failureCount += 1;
+    },
+    entryFailed: (state, { payload: { entry, error } }) => {
+      removeEntries(state, ({ id }) => id === entry.id);
+      state.failedEntries.push({ ...entry, error });
+    },
+    failedEntryRetried: (state, { payload: entryId }) => {
+      const entry = state.failedEntries.find(({ id }) => id === entryId);
+      if (!entry) return;
+      removeEntries(state, ({ id }) => id === entryId);
+      state.queuedEntries.push({ ...entry, error: undefined, failureCount: 0 });
+    },
+    failedEntryDismissed: removeEntryById,
+  },
+  extraReducers: (builder) => {
+    // The attempts that failed before the app detected the outage were also made offline.
+    builder.addCase(reachabilityChanged, (state, { payload: isReachable }) => {
+      if (isReachable) return;
+      for (const entry of state.queuedEntries) entry.failureCount = 0;
+    });
+    // A message is delivered once the server returns it by any path, even if its ack was lost.
+    builder.addCase(messagesReceived, (state, { payload: { messages } }) => {
+      removeEntries(state, (entry) => messages.some(({ id }) => id === entry.id));
+    });
+    builder.addCase(conversationEnded, (state, { payload: conversationId }) => {
+      removeEntries(state, ({ body }) => body.conversationId === conversationId);
+    });
+  },
+  selectors: {
+    selectQueuedEntries: (state) => state.queuedEntries,
+    selectFailedEntries: (state) => state.failedEntries,
+  },
+});
+
+export const {
+  attemptFailed,
+  entryFailed,
+  entryQueued,
+  entryRemoved,
+  failedEntryDismissed,
+  failedEntryRetried,
+} = outboxSlice.actions;
+export const { selectFailedEntries, selectQueuedEntries } = outboxSlice.selectors;

@@ -1,0 +1,41 @@
+import { apiClient } from '../src/api/client';
+
+let handlersByRoute = new Map();
+let requests = [];
+
+// A route without a handler fails like an unreachable server.
+apiClient.defaults.adapter = async (config) => {
+  const { data, headers, method, params, url } = config;
+  const route = `${method.toUpperCase()} ${url}`;
+  const request = {
+    route,
+    headers,
+    params,
+    body: typeof data === 'string' ? JSON.parse(data) : data,
+  };
+  requests.push(request);
+  if (!handlersByRoute.has(route)) throw new Error(`The fake server has no handler for ${route}`);
+  return { config, status: 200, data: (await handlersByRoute.get(route)(request)) ?? '' };
+};
+
+/** Answers the requests of the app's axios client. A route is a string such as "GET /me". */
+export const fakeServer = {
+  /** `response` is a body, or a function from `{body, params, headers}` to a body or its promise. */
+  respond: (route, response) => {
+    handlersByRoute.set(route, typeof response === 'function' ? response : () => response);
+  },
+  refuse: (route, status, error) => {
+    handlersByRoute.set(route, () => Promise.reject({ response: { status, data: error } }));
+  },
+  getRequests: (route) => requests.filter((request) => !route || request.route === route),
+  reset: () => {
+    handlersByRoute = new Map();
+    requests = [];
+  },
+};
+
+/** Returns an unsigned JWT with the claims that the app reads. */
+export const buildToken = (accountId, issuedAt = Date.now()) => {
+  const claims = { sub: accountId, iat: Math.floor(issuedAt / 1000) };
+  return `header.${btoa(JSON.stringify(claims))}.signature`;
+};
