@@ -4,9 +4,19 @@ from enum import StrEnum, auto
 
 
 class TaskName(StrEnum):
+    CLEAR_ENDED_BOOSTS = auto()
     DELETE_EXPIRED_CODES = auto()
     DELETE_EXPIRED_SESSIONS = auto()
     DELETE_SCHEDULED_FILES = auto()
+    ENQUEUE_DUE_ERASURES = auto()
+    ERASE_ACCOUNT = auto()
+    ERASE_EXPIRED_EVIDENCE = auto()
+    EXPIRE_SUBSCRIPTIONS = auto()
+    MATCH_FACES = auto()
+    PURGE_TOMBSTONES = auto()
+    RECHECK_PHOTO = auto()
+    RETRY_FACE_MATCHES = auto()
+    RETRY_PHOTO_CHECKS = auto()
     SEND_NOTIFICATION = auto()
     TRANSLATE_MESSAGES = auto()
     TRANSLATE_TEXTS = auto()

@@ -9,6 +9,7 @@ from app.models.photo import Photo
 from app.models.picks import DailyPicks
 from app.models.preferences import Preferences
 from app.models.safety import Block, ModerationLogEntry, Notice, Report
+from app.models.storage import FileDeletion
 from app.models.swipe import Like, Pass
 from app.models.translation import Translation
 from app.models.user import User
@@ -23,6 +24,7 @@ __all__ = [
     "BoostActivation",
     "CallProposal",
     "DailyPicks",
+    "FileDeletion",
     "Like",
     "Match",
     "MatchParticipant",

@@ -15,7 +15,7 @@ class AuthSession(Base):
     user_id: Mapped[UserId] = mapped_column(index=True)
     created_at: Mapped[Timestamp]
     expires_at: Mapped[datetime] = mapped_column(index=True)
-    push_token: Mapped[str | None]
+    push_token: Mapped[str | None] = mapped_column(index=True)
 
 
 class SignInCode(Base):

@@ -59,6 +59,11 @@ class PhotoModeration(StrEnum):
     REJECTED = auto()
 
 
+class PhotoSize(StrEnum):
+    FULL = auto()
+    THUMBNAIL = auto()
+
+
 class PhotoRejectReason(StrEnum):
     TOO_SMALL = auto()
     BLANK = auto()
@@ -150,6 +155,21 @@ class ReportAction(StrEnum):
     REMOVE_PHOTO = auto()
     SUSPEND = auto()
     BAN = auto()
+
+
+class ModerationAction(StrEnum):
+    """The actions of the audit log: every `ReportAction`, and the decisions outside reports."""
+
+    DISMISS = auto()
+    WARN = auto()
+    REMOVE_PHOTO = auto()
+    SUSPEND = auto()
+    BAN = auto()
+    APPROVE_PHOTO = auto()
+    REJECT_PHOTO = auto()
+    APPROVE_VERIFICATION = auto()
+    REJECT_VERIFICATION = auto()
+    LIFT_SUSPENSION = auto()
 
 
 class NoticeKind(StrEnum):

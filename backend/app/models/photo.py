@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -18,5 +20,10 @@ class Photo(Base):
     # A data URI of a few pixels: all that a free member receives of a like's sender.
     preview: Mapped[str]
     created_at: Mapped[Timestamp]
+    # Set while the `PhotoChecker` has yet to answer.
+    retry_at: Mapped[datetime | None]
 
-    __table_args__ = (Index(None, "created_at", postgresql_where=text("moderation = 'pending'")),)
+    __table_args__ = (
+        Index(None, "created_at", postgresql_where=text("moderation = 'pending'")),
+        Index(None, "retry_at", postgresql_where=text("retry_at IS NOT NULL")),
+    )

@@ -2,12 +2,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Computed, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, PrimaryKey, Timestamp, UserId
 from app.models.enums import (
+    ModerationAction,
     NoticeKind,
     PhotoRejectReason,
     ReportAction,
@@ -43,10 +44,14 @@ class Report(Base):
     action: Mapped[ReportAction | None]
     created_at: Mapped[Timestamp]
     decided_at: Mapped[datetime | None]
+    # The queue ascends by this value, then by `created_at`.
+    queue_rank: Mapped[int] = mapped_column(
+        Computed("CASE WHEN reason = 'underage' THEN 0 ELSE 1 END", persisted=True)
+    )
 
     __table_args__ = (
         Index(None, "reporter_id", "reported_id"),
-        Index(None, "created_at", postgresql_where=text("state = 'open'")),
+        Index("ix_reports_queue", "state", "queue_rank", "created_at", "id"),
         Index(None, "decided_at", postgresql_where=text("evidence IS NOT NULL")),
     )
 
@@ -72,6 +77,6 @@ class ModerationLogEntry(Base):
     id: Mapped[PrimaryKey]
     moderator_id: Mapped[UUID]
     user_id: Mapped[UUID] = mapped_column(index=True)
-    action: Mapped[str]
+    action: Mapped[ModerationAction]
     subject_id: Mapped[UUID]
     created_at: Mapped[Timestamp]

@@ -96,7 +96,7 @@ class User(Base):
             "rank_score",
             "id",
             "birth_date",
-            postgresql_include=["interested_in"],
+            postgresql_include=["interested_in", "boost_until"],
             postgresql_where=text("is_discoverable"),
         ),
         Index(None, "boost_until", postgresql_where=text("boost_until IS NOT NULL")),
@@ -109,5 +109,13 @@ class User(Base):
         return self.birth_date is not None
 
     @property
+    def can_moderate(self) -> bool:
+        return self.role is Role.MODERATOR and self.status is UserStatus.ACTIVE
+
+    @property
     def verified(self) -> bool:
         return self.verification_status is VerificationStatus.VERIFIED
+
+    @property
+    def is_active_moderator(self) -> bool:
+        return self.role is Role.MODERATOR and self.status is UserStatus.ACTIVE

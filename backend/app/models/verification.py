@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,5 +18,10 @@ class VerificationAttempt(Base):
     result: Mapped[VerificationResult] = mapped_column(default=VerificationResult.PENDING)
     score: Mapped[float | None]
     created_at: Mapped[Timestamp]
+    # Set while the `FaceMatcher` has yet to answer.
+    retry_at: Mapped[datetime | None]
 
-    __table_args__ = (Index(None, "created_at", postgresql_where=text("result = 'pending'")),)
+    __table_args__ = (
+        Index(None, "created_at", postgresql_where=text("result = 'pending'")),
+        Index(None, "retry_at", postgresql_where=text("retry_at IS NOT NULL")),
+    )

@@ -1,3 +1,42 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from app.routes.dependencies import CurrentSessionId, CurrentUser, Uow
+from app.schemas.account import Account, AccountUpdateRequest
+from app.schemas.export import AccountExport
+from app.services import account_deletion, account_export, accounts
 
 router = APIRouter(tags=["account"])
+
+
+@router.get("/me")
+async def get_account(uow: Uow, user: CurrentUser) -> Account:
+    return await accounts.build_account(uow, user)
+
+
+@router.patch("/me")
+async def update_account(
+    uow: Uow, user: CurrentUser, session_id: CurrentSessionId, body: AccountUpdateRequest
+) -> Account:
+    return await accounts.update_account(uow, user, session_id, body)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(uow: Uow, user: CurrentUser) -> None:
+    """Hide the account and revoke its tokens at once. Its data is erased within 24 hours."""
+    await account_deletion.delete_account(uow, user)
+
+
+@router.get("/me/export")
+async def export_account(uow: Uow, user: CurrentUser) -> AccountExport:
+    return await account_export.export_account(uow, user)
+
+
+@router.delete("/me/notices/{noticeId}", status_code=HTTPStatus.NO_CONTENT)
+async def acknowledge_notice(
+    uow: Uow, user: CurrentUser, notice_id: Annotated[UUID, Path(alias="noticeId")]
+) -> None:
+    await accounts.acknowledge_notice(uow, user, notice_id)

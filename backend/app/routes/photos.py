@@ -1,3 +1,28 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path, UploadFile
+
+from app.routes.dependencies import CurrentUser, Uow
+from app.schemas.photo import OwnPhoto, PhotoOrderRequest
+from app.services import photos
 
 router = APIRouter(tags=["photos"])
+
+
+@router.post("/photos")
+async def upload_photo(uow: Uow, user: CurrentUser, file: UploadFile) -> OwnPhoto:
+    return await photos.upload_photo(uow, user, file.file, file.filename or "")
+
+
+@router.put("/photos/order", status_code=HTTPStatus.NO_CONTENT)
+async def reorder_photos(uow: Uow, user: CurrentUser, body: PhotoOrderRequest) -> None:
+    await photos.reorder_photos(uow, user, body.photo_ids)
+
+
+@router.delete("/photos/{photoId}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_photo(
+    uow: Uow, user: CurrentUser, photo_id: Annotated[UUID, Path(alias="photoId")]
+) -> None:
+    await photos.delete_photo(uow, user, photo_id)

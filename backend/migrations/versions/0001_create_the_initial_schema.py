@@ -394,7 +394,7 @@ def upgrade() -> None:
         "users",
         ["home_country", "gender", "is_unlimited", "rank_score", "id", "birth_date"],
         unique=False,
-        postgresql_include=["interested_in"],
+        postgresql_include=["interested_in", "boost_until"],
         postgresql_where=sa.text("is_discoverable"),
     )
     op.create_index(op.f("ix_users_identity_hash"), "users", ["identity_hash"], unique=False)
@@ -444,6 +444,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_push_token"), "auth_sessions", ["push_token"], unique=False
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
@@ -851,6 +854,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_push_token"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("allowances")
@@ -868,7 +872,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_users_feed",
         table_name="users",
-        postgresql_include=["interested_in"],
+        postgresql_include=["interested_in", "boost_until"],
         postgresql_where=sa.text("is_discoverable"),
     )
     op.drop_index(

@@ -1,0 +1,1 @@
+"""The moderator queue and the sanctions that its decisions apply."""

@@ -1,0 +1,57 @@
+"""Warnings, suspensions and bans. The caller of a sanction holds the user's row lock."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from app.clock import get_now
+from app.models import BannedIdentity, Notice, User
+from app.models.enums import NoticeKind, ReportReason, UserStatus
+from app.schemas.events import AccountUpdatedEvent
+from app.services.account_deletion import close_account
+from app.services.match_ending import emit_matches_hidden
+from app.services.user_lock import lock_user
+from app.services.visibility import CLOSED_STATUSES
+from app.unit_of_work import UnitOfWork
+
+
+async def lock_current_account(uow: UnitOfWork, user_id: UUID) -> User:
+    """Lock the account that the person uses now, so that registering again evades no sanction."""
+    user = await lock_user(uow, user_id)
+    if user.status is not UserStatus.DELETED:
+        return user
+    new_account = await uow.session.scalar(
+        select(User)
+        .where(User.identity_hash == user.identity_hash, User.status != UserStatus.DELETED)
+        .with_for_update(key_share=True)
+    )
+    return new_account or user
+
+
+def warn_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
+    if user.status not in CLOSED_STATUSES:
+        uow.session.add(Notice(user_id=user.id, kind=NoticeKind.WARNING, report_reason=reason))
+        uow.emit_event(user.id, AccountUpdatedEvent())
+
+
+async def suspend_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
+    if user.status is not UserStatus.ACTIVE:
+        return
+    user.status = UserStatus.SUSPENDED
+    user.status_reason = reason
+    user.status_changed_at = get_now()
+    await emit_matches_hidden(uow, user.id)
+    uow.emit_event(user.id, AccountUpdatedEvent())
+
+
+async def ban_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
+    """Ban the user's identity. A deleted account stays deleted, so that its erasure proceeds."""
+    await uow.session.execute(
+        insert(BannedIdentity)
+        .values(identity_hash=user.identity_hash, reason=reason)
+        .on_conflict_do_nothing()
+    )
+    if user.status not in CLOSED_STATUSES:
+        user.status_reason = reason
+        await close_account(uow, user, UserStatus.BANNED)

@@ -1,0 +1,124 @@
+"""A member's changes to their own photos, and access to the photo files."""
+
+from collections.abc import Sequence
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, select
+
+from app.clock import get_now
+from app.errors import InvalidFieldError, NotFoundError
+from app.models import Photo, User
+from app.models.enums import PhotoModeration, PhotoSize
+from app.schemas.errors import ErrorCode
+from app.schemas.photo import MAX_PHOTO_COUNT, OwnPhoto
+from app.services import storage
+from app.services.adapter_retries import FIRST_RETRY_DELAY
+from app.services.image_uploads import convert_upload
+from app.services.photo_listing import build_own_photo, list_user_photos
+from app.services.photo_moderation import run_photo_checker
+from app.services.rate_limits import enforce_rate_limit
+from app.services.user_lock import lock_user
+from app.services.verification import reset_verification
+from app.services.visibility import CLOSED_STATUSES
+from app.unit_of_work import UnitOfWork
+
+_PHOTO_ACCESS_QUERY = (
+    select(Photo.user_id, Photo.moderation)
+    .join(User, User.id == Photo.user_id)
+    .where(Photo.id == bindparam("photo_id"), User.status.not_in(CLOSED_STATUSES))
+)
+
+
+async def upload_photo(uow: UnitOfWork, user: User, file: BinaryIO, file_name: str) -> OwnPhoto:
+    """Convert, check and store a photo. No connection or lock is held during the slow steps."""
+    await enforce_rate_limit(uow, uow.settings.upload_rate_limit, "upload", user.id)
+    _require_free_slot(await list_user_photos(uow, user.id))
+    image = await convert_upload(uow, file, "file")
+
+    photo = Photo(id=uuid4(), user_id=user.id, preview=image.preview_data_uri)
+    result = await run_photo_checker(uow, image.full, file_name)
+    if result is None:
+        photo.moderation = PhotoModeration.PENDING
+        photo.retry_at = get_now() + FIRST_RETRY_DELAY
+    elif result.moderation is PhotoModeration.REJECTED:
+        raise InvalidFieldError(
+            "file",
+            f"Photo was rejected as {result.reject_reason}",
+            code=ErrorCode.PHOTO_REJECTED,
+            reject_reason=result.reject_reason,
+        )
+    else:
+        photo.moderation = result.moderation
+
+    await storage.write_files(
+        uow,
+        {
+            storage.build_photo_key(photo.id, PhotoSize.FULL): image.full,
+            storage.build_photo_key(photo.id, PhotoSize.THUMBNAIL): image.thumbnail,
+        },
+    )
+    await _append_photo(uow, photo)
+    return build_own_photo(photo)
+
+
+async def delete_photo(uow: UnitOfWork, user: User, photo_id: UUID) -> None:
+    user = await lock_user(uow, user.id)
+    photo = await uow.session.get(Photo, photo_id)
+    if photo is None or photo.user_id != user.id:
+        raise NotFoundError(f"Photo {photo_id} was not found")
+
+    if photo.moderation is PhotoModeration.APPROVED:
+        user.approved_photo_count -= 1
+    await reset_verification(uow, user)
+    await uow.session.delete(photo)
+    storage.schedule_file_deletion(uow, storage.list_photo_keys([photo_id]))
+
+
+async def reorder_photos(uow: UnitOfWork, user: User, photo_ids: Sequence[UUID]) -> None:
+    """Set the display order. The badge stays, because the photos themselves are unchanged."""
+    await lock_user(uow, user.id)
+    photos_by_id = {photo.id: photo for photo in await list_user_photos(uow, user.id)}
+    if unknown_ids := set(photo_ids) - photos_by_id.keys():
+        raise NotFoundError(f"Photo {unknown_ids.pop()} was not found")
+    if sorted(photo_ids) != sorted(photos_by_id):
+        raise InvalidFieldError("photoIds", "photoIds must contain every photo id exactly once")
+
+    for index, photo_id in enumerate(photo_ids):
+        photos_by_id[photo_id].order = index
+
+
+async def read_photo_file(
+    uow: UnitOfWork, viewer: User | None, photo_id: UUID, size: PhotoSize
+) -> bytes:
+    """Return the file. The random id is the only credential that an approved photo requires."""
+    photo = (await uow.session.execute(_PHOTO_ACCESS_QUERY, {"photo_id": photo_id})).first()
+    if photo is None or not _can_view_photo(viewer, photo.user_id, photo.moderation):
+        raise NotFoundError(f"Photo {photo_id} was not found")
+    return await storage.read_file(uow, storage.build_photo_key(photo_id, size))
+
+
+def _can_view_photo(viewer: User | None, owner_id: UUID, moderation: PhotoModeration) -> bool:
+    if moderation is PhotoModeration.APPROVED:
+        return True
+    return viewer is not None and (viewer.id == owner_id or viewer.can_moderate)
+
+
+async def _append_photo(uow: UnitOfWork, photo: Photo) -> None:
+    owner = await lock_user(uow, photo.user_id)
+    photos = await list_user_photos(uow, owner.id)
+    # A parallel upload may have taken the last slot since the first check.
+    _require_free_slot(photos)
+
+    photo.order = photos[-1].order + 1 if photos else 0
+    uow.session.add(photo)
+    if photo.moderation is PhotoModeration.APPROVED:
+        owner.approved_photo_count += 1
+    await reset_verification(uow, owner)
+
+
+def _require_free_slot(photos: Sequence[Photo]) -> None:
+    if len(photos) >= MAX_PHOTO_COUNT:
+        raise InvalidFieldError(
+            "file", f"Profile already has {MAX_PHOTO_COUNT} photos", code=ErrorCode.TOO_MANY_PHOTOS
+        )
