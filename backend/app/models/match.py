@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, PrimaryKey, Timestamp, UserId
@@ -20,7 +20,6 @@ class Match(Base):
     state: Mapped[MatchState] = mapped_column(default=MatchState.ACTIVE)
     created_at: Mapped[Timestamp]
     ended_at: Mapped[datetime | None]
-    last_activity_at: Mapped[Timestamp]
     last_sequence: Mapped[int] = mapped_column(default=0)
 
 
@@ -34,5 +33,10 @@ class MatchParticipant(Base):
     partner_id: Mapped[UserId] = mapped_column(index=True)
     last_read_sequence: Mapped[int] = mapped_column(default=0)
     unread_count: Mapped[int] = mapped_column(default=0)
+    # Equal on both rows. It is stored here so that one index orders a member's matches.
+    last_activity_at: Mapped[Timestamp]
 
-    __table_args__ = (UniqueConstraint("user_id", "partner_id"),)
+    __table_args__ = (
+        UniqueConstraint("user_id", "partner_id"),
+        Index(None, "user_id", "last_activity_at", "match_id"),
+    )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, PrimaryKey, Timestamp
@@ -21,6 +21,7 @@ class Message(Base):
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.TEXT)
     text: Mapped[str] = mapped_column(default="")
     language: Mapped[str]
+    has_payment_details: Mapped[bool] = mapped_column(server_default=false())
     call_proposal_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("call_proposals.id", ondelete="CASCADE"), index=True
     )

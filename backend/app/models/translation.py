@@ -1,10 +1,15 @@
 from datetime import datetime
+from typing import Annotated
+from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, Uuid, false, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, Timestamp
 from app.models.enums import TranslationStatus
+
+IdList = Annotated[list[UUID], mapped_column(ARRAY(Uuid), server_default="{}")]
 
 
 class Translation(Base):
@@ -18,8 +23,17 @@ class Translation(Base):
     source_text: Mapped[str]
     translated_text: Mapped[str | None]
     status: Mapped[TranslationStatus] = mapped_column(default=TranslationStatus.PENDING)
-    attempt_count: Mapped[int] = mapped_column(default=0)
-    retry_at: Mapped[datetime | None]
     created_at: Mapped[Timestamp]
 
-    __table_args__ = (Index(None, "retry_at", postgresql_where=text("retry_at IS NOT NULL")),)
+    # True for the text of a live message, which has its own queue.
+    is_urgent: Mapped[bool] = mapped_column(server_default=false())
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    # When a worker may next claim the row. Null once it is done or has no automatic retry left.
+    retry_at: Mapped[datetime | None]
+    # The users that await `translation:ready`, and the messages that await `message:translated`.
+    subscriber_ids: Mapped[IdList]
+    message_ids: Mapped[IdList]
+
+    __table_args__ = (
+        Index(None, "is_urgent", "retry_at", postgresql_where=text("retry_at IS NOT NULL")),
+    )

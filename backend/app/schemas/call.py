@@ -1,8 +1,8 @@
-from datetime import datetime
-from typing import Literal
+from datetime import UTC, datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from app.models.enums import CallState
 from app.schemas.base import Schema
@@ -21,7 +21,8 @@ class UpcomingCall(Call):
 
 
 class CallProposalRequest(Schema):
-    starts_at: AwareDatetime
+    # Near the year 9999, the conversion to UTC overflows.
+    starts_at: Annotated[AwareDatetime, Field(lt=datetime(3000, 1, 1, tzinfo=UTC))]
 
 
 class CallUpdateRequest(Schema):

@@ -11,6 +11,8 @@ from app.schemas.errors import ErrorResponse
 from app.schemas.fields import Language, NotBlank, Trimmed, WithoutNul
 from app.schemas.translation import TranslatedText
 
+SequenceNumber = Annotated[int, Field(ge=0, le=2**30)]
+
 
 class MessageSendRequest(Schema):
     """The payload of the `message:send` socket event."""
@@ -47,9 +49,17 @@ class MessageSendAck(Schema):
     error: ErrorResponse | None = None
 
 
+class MessagePageRequest(Schema):
+    """With neither sequence, the page holds the newest messages."""
+
+    after_sequence: SequenceNumber | None = None
+    before_sequence: SequenceNumber | None = None
+    limit: Annotated[int, Field(ge=1, le=100)] = 50
+
+
 class MessagePage(Page[ChatMessage]):
     """`items` ascend by sequence. `nextCursor` is the sequence from which to continue."""
 
 
 class ReadReceiptRequest(Schema):
-    sequence: Annotated[int, Field(ge=0, lt=2**31)]
+    sequence: SequenceNumber
