@@ -15,7 +15,8 @@ class Allowance(Base):
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     likes_used_today: Mapped[int] = mapped_column(default=0)
-    likes_reset_at: Mapped[Timestamp]
+    # The end of the local day that `likes_used_today` counts. Null before the first such day.
+    likes_reset_at: Mapped[datetime | None]
     priority_like_balance: Mapped[int] = mapped_column(default=0)
     purchased_boost_balance: Mapped[int] = mapped_column(default=0)
     monthly_boost_balance: Mapped[int] = mapped_column(default=0)
@@ -39,6 +40,8 @@ class Purchase(Base):
     type: Mapped[PurchaseType]
     store_transaction_id: Mapped[str] = mapped_column(unique=True)
     purchased_at: Mapped[Timestamp]
+    # The end of the paid period according to the store. Null for a consumable.
+    expires_at: Mapped[datetime | None]
 
 
 class BoostActivation(Base):

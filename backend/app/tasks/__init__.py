@@ -5,7 +5,6 @@ from app.tasks import (
     moderation,
     notifications,
     photos,
-    picks,
     translations,
 )
 
@@ -16,6 +15,5 @@ TASKS = [
     *moderation.TASKS,
     *notifications.TASKS,
     *photos.TASKS,
-    *picks.TASKS,
     *translations.TASKS,
 ]

@@ -1,3 +1,13 @@
+from datetime import timedelta
+
+from app.services.boosts import clear_ended_boosts
+from app.services.subscriptions import expire_subscriptions
+from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 
-TASKS: list[TaskDefinition] = []
+INTERVAL = timedelta(minutes=1)
+
+TASKS = [
+    TaskDefinition(TaskName.CLEAR_ENDED_BOOSTS, clear_ended_boosts, interval=INTERVAL),
+    TaskDefinition(TaskName.EXPIRE_SUBSCRIPTIONS, expire_subscriptions, interval=INTERVAL),
+]

@@ -1,0 +1,89 @@
+"""The feed: boosted profiles, then all others. Each page is computed per request."""
+
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from pydantic import NaiveDatetime
+from sqlalchemy import bindparam, select, tuple_
+
+from app.clock import get_now
+from app.models import Preferences, User
+from app.schemas.base import Page
+from app.schemas.profile import PublicProfile
+from app.services.candidates import (
+    IS_CANDIDATE,
+    RANK_COLUMNS,
+    RANK_ORDER,
+    build_candidate_parameters,
+    select_top_per_segment,
+)
+from app.services.pagination import PageRequest, decode_cursor, split_page
+from app.services.public_profiles import build_public_profiles
+from app.unit_of_work import UnitOfWork
+
+
+class FeedKey(NamedTuple):
+    """A position in the feed, which descends by these fields."""
+
+    is_boosted: bool
+    is_unlimited: bool
+    rank_score: NaiveDatetime
+    id: UUID
+
+
+_START_KEY = FeedKey(True, True, datetime.max, UUID(int=0))  # noqa: DTZ901
+
+_IS_BOOSTED = User.boost_until > bindparam("now")
+_IS_AFTER_KEY = tuple_(*RANK_COLUMNS) < tuple_(
+    *(bindparam(column.key, type_=column.type) for column in RANK_COLUMNS)
+)
+
+_BOOSTED_QUERY = (
+    select(User)
+    .where(_IS_BOOSTED, IS_CANDIDATE, _IS_AFTER_KEY)
+    .order_by(*RANK_ORDER)
+    .limit(bindparam("limit"))
+)
+
+_SEGMENTS = select_top_per_segment(_IS_AFTER_KEY & _IS_BOOSTED.is_not(True))
+_REGULAR_PAGE = (
+    _SEGMENTS.order_by(*(column.desc() for column in _SEGMENTS.selected_columns))
+    .limit(bindparam("limit"))
+    .subquery()
+)
+_REGULAR_QUERY = (
+    select(User).join(_REGULAR_PAGE, _REGULAR_PAGE.c.id == User.id).order_by(*RANK_ORDER)
+)
+
+
+async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[PublicProfile]:
+    after_key = decode_cursor(page.cursor, FeedKey) if page.cursor else _START_KEY
+    preferences = await uow.session.get_one(Preferences, viewer.id)
+    parameters = {
+        **build_candidate_parameters(viewer, preferences),
+        **after_key._asdict(),
+        "now": get_now(),
+    }
+
+    boosted_users: list[User] = []
+    regular_users: list[User] = []
+    if after_key.is_boosted:
+        boosted_users += await uow.session.scalars(
+            _BOOSTED_QUERY, {**parameters, "limit": page.limit + 1}
+        )
+        # The regular profiles follow the last boosted one, from their own start.
+        parameters |= _START_KEY._asdict()
+    if missing_count := page.limit + 1 - len(boosted_users):
+        regular_users += await uow.session.scalars(
+            _REGULAR_QUERY, {**parameters, "limit": missing_count, "segment_limit": missing_count}
+        )
+
+    users, next_cursor = split_page(
+        boosted_users + regular_users,
+        page.limit,
+        get_key=lambda user: (user in boosted_users, user.is_unlimited, user.rank_score, user.id),
+    )
+    return Page[PublicProfile](
+        items=await build_public_profiles(uow, viewer, users), next_cursor=next_cursor
+    )

@@ -1,3 +1,0 @@
-from app.tasks.definition import TaskDefinition
-
-TASKS: list[TaskDefinition] = []
