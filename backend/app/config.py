@@ -8,6 +8,7 @@ from pydantic import (
     AfterValidator,
     BeforeValidator,
     Field,
+    HttpUrl,
     PositiveFloat,
     PositiveInt,
     SecretStr,
@@ -52,6 +53,7 @@ CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(_split_on_commas
 DatabaseUrl = Annotated[
     str, Field(pattern=r"^postgres(ql(\+asyncpg)?)?://"), AfterValidator(_remove_driver_name)
 ]
+Port = Annotated[int, Field(ge=1, le=65535)]
 RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
 
 
@@ -78,6 +80,8 @@ class Settings(DatabaseSettings):
     media_directory: Path
     support_email: str
 
+    host: str = "127.0.0.1"
+    port: Port = 8000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     cors_origins: CommaSeparated = []
     trusted_proxies: CommaSeparated = []
@@ -97,6 +101,24 @@ class Settings(DatabaseSettings):
     verification_rate_limit: RateLimit = "10/hour"
     translation_retry_rate_limit: RateLimit = "30/minute"
     export_rate_limit: RateLimit = "5/hour"
+
+
+class ProductionSettings(Settings):
+    """Adds the addresses and credentials of the production adapters."""
+
+    smtp_host: str
+    smtp_port: Port = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: str
+    sms_gateway_domain: str
+
+    apple_client_id: str
+    apple_keys_url: HttpUrl = HttpUrl("https://appleid.apple.com/auth/keys")
+
+    translator_url: HttpUrl
+    translator_api_key: SecretStr | None = None
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -45,8 +45,7 @@ def configure_logging(level: str) -> None:
     # Below WARNING, libraries log URLs, SQL and task arguments.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("app").setLevel(level)
-    for name in ("uvicorn", "socketio.server", "engineio.server"):
-        logging.getLogger(name).handlers.clear()
-        logging.getLogger(name).propagate = True
+    logging.getLogger("uvicorn").handlers.clear()
+    logging.getLogger("uvicorn").propagate = True
     # The request middleware logs each request without its query string and client address.
     logging.getLogger("uvicorn.access").disabled = True

@@ -20,7 +20,7 @@ from app.socket_server import create_socket_server
 from app.task_queue import TaskQueue
 
 REDIS_TIMEOUT_SECONDS = 2
-REDIS_OPTIONS: dict[str, float] = {
+REDIS_OPTIONS: dict[str, Any] = {
     "max_connections": 1000,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": REDIS_TIMEOUT_SECONDS,

@@ -1,11 +1,16 @@
 """The Socket.IO server. Redis carries its events between the API processes and from the worker."""
 
+import logging
 from uuid import UUID
 
 import socketio
 from redis.asyncio.connection import parse_url
 
 from app.config import Settings
+
+# At lower levels the libraries log every packet, with its token or message text.
+_library_logger = logging.getLogger("socketio")
+_library_logger.setLevel(logging.ERROR)
 
 
 class _DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
@@ -43,4 +48,6 @@ def create_socket_server(
         async_handlers=False,
         # No origin check: a socket is authenticated by a token, never by a cookie.
         cors_allowed_origins=[],
+        logger=_library_logger,
+        engineio_logger=_library_logger,
     )

@@ -9,7 +9,6 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.errors import ApiError, ForbiddenError, UnauthorizedError
 from app.models import User
-from app.models.enums import Role, UserStatus
 from app.schemas.errors import ErrorCode
 from app.services.pagination import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE, PageRequest
 from app.services.sessions import Authentication, authenticate_token
@@ -66,10 +65,9 @@ async def get_onboarded_user(authentication: CurrentAuthentication) -> User:
 
 
 async def get_moderator(authentication: CurrentAuthentication) -> User:
-    user = authentication.user
-    if user.role is not Role.MODERATOR or user.status is not UserStatus.ACTIVE:
+    if not authentication.user.can_moderate:
         raise ForbiddenError(ErrorCode.FORBIDDEN, "This route requires an active moderator")
-    return user
+    return authentication.user
 
 
 async def get_page_request(
