@@ -1,0 +1,81 @@
+import { createMatch, sendMessages } from '../support/api';
+import { getMessageList, openChat, typeAndSend } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+import { blockApi } from '../support/network';
+
+const getOfflineBanner = (page) => page.getByRole('status').filter({ hasText: 'You’re offline' });
+
+let mateo;
+let yuki;
+let conversationId;
+
+const listDeliveredTexts = async () => {
+  const { items } = await yuki.callApi(`GET /conversations/${conversationId}/messages`);
+  return items.map(({ text }) => text.originalText);
+};
+
+test.beforeEach(async ({ createMember }) => {
+  mateo = await createMember('mateo', { language: 'en' });
+  yuki = await createMember('yuki');
+  conversationId = await createMatch(mateo, yuki);
+});
+
+test('acceptance check 10: a message sent offline is delivered on reconnect', async ({
+  openApp,
+}) => {
+  const page = await openApp(mateo);
+  await openChat(page, 'Yuki');
+  await page.context().setOffline(true);
+  await expect(getOfflineBanner(page)).toBeVisible();
+
+  await typeAndSend(page, 'Hello from the tunnel');
+  await expect(page.getByText('Sending…')).toBeVisible();
+  expect(await listDeliveredTexts()).toEqual([]);
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(/^Sent /)).toBeVisible();
+  expect(await listDeliveredTexts()).toEqual(['Hello from the tunnel']);
+});
+
+test('queued messages survive a restart and are delivered in order', async ({ openApp }) => {
+  const page = await openApp(mateo);
+  await openChat(page, 'Yuki');
+  const restoreApi = await blockApi(page);
+  await page.reload();
+  await openChat(page, 'Yuki');
+  await typeAndSend(page, 'First');
+  await typeAndSend(page, 'Second');
+  await expect(page.getByText('Sending…')).toHaveCount(2);
+
+  await page.reload();
+  await openChat(page, 'Yuki');
+  await expect(page.getByText('Sending…')).toHaveCount(2);
+  restoreApi();
+
+  await expect(page.getByText(/^Sent /)).toBeVisible();
+  expect(await listDeliveredTexts()).toEqual(['First', 'Second']);
+});
+
+test('a cold start without the server shows the cached screens', async ({
+  createMember,
+  openApp,
+}) => {
+  await createMember('camila');
+  await sendMessages(yuki, conversationId, ['こんにちは、マテオ']);
+  const page = await openApp(mateo);
+  const expectScreensToHaveContent = async () => {
+    await expect(page.getByText(/^Camila, /)).toBeVisible();
+    await page.getByRole('tab', { name: 'Picks' }).click();
+    await expect(page.getByRole('heading', { name: 'Daily Picks' })).toBeVisible();
+    await expect(page.getByRole('button', { name: /Camila/ }).first()).toBeVisible();
+    await openChat(page, 'Yuki');
+    await expect(getMessageList(page).getByText('[en] こんにちは、マテオ')).toBeVisible();
+  };
+  await expectScreensToHaveContent();
+
+  await blockApi(page);
+  await page.reload();
+
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expectScreensToHaveContent();
+});
