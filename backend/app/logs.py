@@ -26,6 +26,8 @@ class RedactingFormatter(logging.Formatter):
 
     def format(self, record: logging.LogRecord) -> str:
         record.request_id = _request_id.get()
+        # Another formatter can have cached the exception with its message.
+        record.exc_text = None
         return super().format(record)
 
     def formatException(self, exception_info: _ExceptionInfo) -> str:  # noqa: N802

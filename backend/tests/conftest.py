@@ -2,6 +2,9 @@ pytest_plugins = [
     "tests.support.application",
     "tests.support.effects",
     "tests.support.external_services",
+    "tests.support.images",
     "tests.support.members",
+    "tests.support.moderation",
+    "tests.support.requests",
     "tests.support.sockets",
 ]

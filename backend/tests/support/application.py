@@ -25,6 +25,11 @@ _DELETE_STATEMENTS = "".join(
 DELETE_ALL_ROWS = text(f"DO $$ BEGIN {_DELETE_STATEMENTS} END $$")
 
 
+def create_client(app, *, client_address="127.0.0.1", headers=None):
+    transport = httpx.ASGITransport(app, client=(client_address, 50000))
+    return httpx.AsyncClient(transport=transport, base_url=BASE_URL, headers=headers)
+
+
 @pytest.fixture(scope="session")
 async def settings(tmp_path_factory):
     """A new database on the server of DATABASE_URL, and database 15 of REDIS_URL."""
@@ -65,10 +70,23 @@ def adapters(runtime):
 
 
 @pytest.fixture
-async def client(app, runtime):
+def client(app, runtime):
     """An HTTP client without a token."""
-    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=BASE_URL) as client:
-        yield client
+    return create_client(app)
+
+
+@pytest.fixture
+async def create_other_app(settings, adapters):
+    """Create another API instance on the same database, with `overrides` of its settings."""
+    apps = []
+
+    def create(**overrides):
+        apps.append(create_app(settings.model_copy(update=overrides), adapters))
+        return apps[-1]
+
+    yield create
+    for app in apps:
+        await app.state.runtime.close()
 
 
 @pytest.fixture

@@ -100,8 +100,8 @@ def create_member(app, settings, begin_uow):
 def create_match(begin_uow):
     """Match two members who liked each other, and return the conversation id."""
 
-    async def create(first, second):
-        match_id = uuid4()
+    async def create(first, second, match_id=None):
+        match_id = match_id or uuid4()
         async with begin_uow() as uow:
             await uow.session.execute(insert(Match).values(id=match_id))
             for user_id, partner_id in itertools.permutations([first.user_id, second.user_id]):
