@@ -1,0 +1,38 @@
+import { Text } from 'react-native';
+
+import useIsRightToLeft from '../../i18n/useIsRightToLeft';
+import { useTheme } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE_BY_VARIANT = { hero: 1.3, display: 1.5 };
+
+/**
+ * `variant` is a key of `theme.typography` and `color` a key of `theme.colors`.
+ * With `isUserContent`, the writing direction follows the text instead of the interface.
+ */
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isUserContent = false,
+  style,
+  ...textProps
+}) => {
+  const { colors, typography } = useTheme();
+  const interfaceDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], writingDirection: isUserContent ? 'auto' : interfaceDirection },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+export default AppText;

@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import { getAuthorizationHeaders } from '../../api/client';
+import { useServices } from '../../context/ServicesContext';
+import { useStyles } from '../../theme';
+
+// Faces are usually in the upper part of a portrait.
+const CROP_POSITION = { top: '25%', left: '50%' };
+const FADE_DURATION_MS = 180;
+
+/** Makes the API's relative `url` absolute, and leaves any other URI unchanged. */
+export const resolvePhotoUrl = (url, apiUrl) => (url.startsWith('/') ? `${apiUrl}${url}` : url);
+
+/**
+ * A member's photo. Without `label` it is decorative. `requiresAuthorization` sends the session
+ * token, for selfies and photos that are not approved, and keeps the image out of the disk cache.
+ */
+const Photo = ({ url, label, requiresAuthorization = false, style, ...imageProps }) => {
+  const { apiUrl } = useServices();
+  const styles = useStyles(createStyles);
+  const headers = requiresAuthorization ? getAuthorizationHeaders() : undefined;
+
+  return (
+    <Image
+      source={url ? { uri: resolvePhotoUrl(url, apiUrl), headers } : null}
+      accessible={Boolean(label)}
+      accessibilityLabel={label ?? ''}
+      cachePolicy={requiresAuthorization ? 'memory' : 'memory-disk'}
+      contentFit="cover"
+      contentPosition={CROP_POSITION}
+      transition={FADE_DURATION_MS}
+      draggable={false}
+      style={[styles.photo, style]}
+      {...imageProps}
+    />
+  );
+};
+
+export default Photo;
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    photo: { backgroundColor: colors.skeleton },
+  });
