@@ -11,7 +11,9 @@ import { connectionSlice } from './connectionSlice';
 import { addConversationListeners } from './conversations/conversationListeners';
 import { conversationsSlice } from './conversations/conversationsSlice';
 import { draftsSlice } from './conversations/draftsSlice';
+import { deviceSlice } from './deviceSlice';
 import { excludedProfilesSlice } from './excludedProfilesSlice';
+import { likeCommentsSlice } from './likeCommentsSlice';
 import { onboardingSlice } from './onboardingSlice';
 import { addOutboxListener } from './outbox/outboxListener';
 import { outboxSlice } from './outbox/outboxSlice';
@@ -22,6 +24,8 @@ import {
   trimQueries,
   trimTranslations,
 } from './persistenceLimits';
+import { purchasesSlice } from './purchasesSlice';
+import { addPurchaseListener } from './purchaseThunks';
 import { addRefetchListeners } from './refetchListeners';
 import { addSessionListeners } from './sessionListeners';
 import { sessionSlice } from './sessionSlice';
@@ -33,6 +37,7 @@ import { addVisibilityListeners } from './visibilityListeners';
 
 const createReducers = () => ({
   connection: connectionSlice.reducer,
+  purchases: persistDeviceSlice(purchasesSlice),
   session: persistDeviceSlice(sessionSlice, { whitelist: ['accountId'] }),
   settings: persistDeviceSlice(settingsSlice),
 
@@ -43,11 +48,13 @@ const createReducers = () => ({
     whitelist: ['byId'],
     trim: trimConversations,
   }),
+  device: persistAccountSlice(deviceSlice),
   drafts: persistAccountSlice(draftsSlice),
   excludedProfiles: persistAccountSlice(excludedProfilesSlice, {
     whitelist: ['userIds'],
     trim: trimExcludedUserIds,
   }),
+  likeComments: persistAccountSlice(likeCommentsSlice),
   onboarding: persistAccountSlice(onboardingSlice),
   outbox: persistAccountSlice(outboxSlice),
   translations: persistAccountSlice(translationsSlice, {
@@ -79,6 +86,7 @@ export const createAppStore = (services) => {
   addConnectionListeners(startListening, store.dispatch, services.apiUrl);
   addConversationListeners(startListening);
   addOutboxListener(startListening);
+  addPurchaseListener(startListening);
   addRefetchListeners(startListening);
   addSessionListeners(startListening);
   addSocketListeners(socket, store.dispatch);
