@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+const ChipRow = ({ style, children }) => <View style={[styles.row, style]}>{children}</View>;
+
+export default ChipRow;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import useAccount from '../../../state/hooks/useAccount';
+import { isolateLeftToRight } from '../../../utils/text';
+import Chip from '../../layout/Chip';
+import ChipRow from './ChipRow';
+
+const MAX_SINGLE_LINE_COUNT = 3;
+
+/** Interests, with the shared ones first and checked. `isSingleLine` counts those that do not fit. */
+const InterestChips = ({ interests, isSingleLine = false }) => {
+  const { t } = useTranslation();
+  // The profile is null while onboarding previews the member's own card.
+  const ownInterests = useAccount().profile?.interests ?? [];
+  const [fittingCount, setFittingCount] = useState(MAX_SINGLE_LINE_COUNT);
+
+  const isShared = (interest) => ownInterests.includes(interest);
+  const sortedInterests = [...interests].sort(
+    (first, second) => isShared(second) - isShared(first),
+  );
+  const visibleInterests = isSingleLine ? sortedInterests.slice(0, fittingCount) : sortedInterests;
+  const hiddenCount = interests.length - visibleInterests.length;
+
+  const handleChipLayout = ({ nativeEvent: { layout } }) => {
+    const hasWrapped = layout.y > layout.height / 2;
+    if (isSingleLine && hasWrapped && fittingCount > 1) setFittingCount(fittingCount - 1);
+  };
+
+  return (
+    <ChipRow key={fittingCount}>
+      {visibleInterests.map((interest) => (
+        <Chip
+          key={interest}
+          variant={isShared(interest) ? 'tinted' : 'neutral'}
+          icon={isShared(interest) ? 'checkmark' : undefined}
+          label={t(`catalog.interests.${interest}`)}
+          onLayout={handleChipLayout}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Chip label={isolateLeftToRight(`+${hiddenCount}`)} onLayout={handleChipLayout} />
+      )}
+    </ChipRow>
+  );
+};
+
+export default InterestChips;

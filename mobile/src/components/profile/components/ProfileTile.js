@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getCountryFlag, getCountryName } from '../../../i18n/displayNames';
+import AppPressable from '../../layout/AppPressable';
+import AppText from '../../layout/AppText';
+import useLocalTime from '../hooks/useLocalTime';
+import PhotoScrim from './PhotoScrim';
+import ProfileName from './ProfileName';
+import ProfilePhoto from './ProfilePhoto';
+
+/**
+ * A thumbnail with name, flag and time difference that opens Profile detail.
+ * @param {{profile: import('../../../api/generated/schema').PublicProfile}} props
+ */
+const ProfileTile = ({ profile, style }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId, name, age, homeCountry, timeZone } = profile;
+  const { difference } = useLocalTime(timeZone);
+
+  return (
+    <AppPressable
+      aria-label={t('feed.viewProfile', { name, age })}
+      accessibilityHint={`${getCountryName(homeCountry)}, ${difference}`}
+      onPress={() => navigation.navigate('ProfileDetail', { userId })}
+      style={[styles.tile, style]}
+      pressedStyle={styles.pressed}
+    >
+      <ProfilePhoto profile={profile} isThumbnail style={StyleSheet.absoluteFill} />
+      <PhotoScrim height={88} />
+      <ProfileName profile={profile} variant="button" color="onFill" numberOfLines={2} />
+      <AppText variant="chip" color="onFillMuted">
+        {`${getCountryFlag(homeCountry)} ${difference}`}
+      </AppText>
+    </AppPressable>
+  );
+};
+
+export default ProfileTile;
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: 'flex-end', paddingHorizontal: 12, paddingBottom: 9 },
+  pressed: { opacity: 0.85 },
+});
