@@ -53,8 +53,4 @@ export const {
   useDecideVerificationMutation,
   useGetReportQuery,
   useLiftSuspensionMutation,
-  useListPendingPhotosInfiniteQuery,
-  useListPendingVerificationsInfiniteQuery,
-  useListReportsInfiniteQuery,
-  useListSuspensionsInfiniteQuery,
 } = moderationApi;

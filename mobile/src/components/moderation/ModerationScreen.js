@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import Chip from '../layout/Chip';
+import OnlineScreen from '../layout/OnlineScreen';
+import PendingPhotoCard from './components/PendingPhotoCard';
+import PendingVerificationCard from './components/PendingVerificationCard';
+import QueueList from './components/QueueList';
+import ReportRow from './components/ReportRow';
+import SuspensionCard from './components/SuspensionCard';
+
+const QUEUES = {
+  reports: { endpointName: 'listReports', Item: ReportRow },
+  photos: { endpointName: 'listPendingPhotos', Item: PendingPhotoCard },
+  verifications: { endpointName: 'listPendingVerifications', Item: PendingVerificationCard },
+  suspensions: { endpointName: 'listSuspensions', Item: SuspensionCard },
+};
+
+const ModerationScreen = () => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [selectedName, setSelectedName] = useState('reports');
+
+  return (
+    <OnlineScreen title={t('moderation.title')} isPadded={false}>
+      <View role="tablist">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}
+        >
+          {Object.keys(QUEUES).map((name) => (
+            <Chip
+              key={name}
+              role="tab"
+              aria-selected={name === selectedName}
+              label={t(`moderation.queues.${name}`)}
+              variant={name === selectedName ? 'primary' : 'surface'}
+              isLarge
+              onPress={() => setSelectedName(name)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <QueueList key={selectedName} {...QUEUES[selectedName]} />
+    </OnlineScreen>
+  );
+};
+
+export default ModerationScreen;
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    tabs: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  });

@@ -1,0 +1,28 @@
+import { accountApi } from '../../../api/accountApi';
+import { deviceStateChanged, selectDeviceState } from '../../../state/deviceSlice';
+
+/** Asks for permission if necessary, and sends a new push token to the server. */
+export const registerPush =
+  () =>
+  async (dispatch, getState, { services: { push } }) => {
+    dispatch(deviceStateChanged({ wasPushRequested: true }));
+    const pushToken = await push.register();
+    dispatch(deviceStateChanged({ pushPermission: await push.getPermission() }));
+    if (!pushToken || pushToken === selectDeviceState(getState()).savedPushToken) return;
+
+    const { error } = await dispatch(accountApi.endpoints.updateAccount.initiate({ pushToken }));
+    if (!error) dispatch(deviceStateChanged({ savedPushToken: pushToken }));
+  };
+
+export const registerPushOnce = () => async (dispatch, getState) => {
+  if (!selectDeviceState(getState()).wasPushRequested) await dispatch(registerPush());
+};
+
+/** Follows changes made in the system's settings. It never shows the permission prompt. */
+export const refreshPushRegistration =
+  () =>
+  async (dispatch, getState, { services: { push } }) => {
+    const pushPermission = await push.getPermission();
+    dispatch(deviceStateChanged({ pushPermission }));
+    if (pushPermission === 'granted') await dispatch(registerPush());
+  };
