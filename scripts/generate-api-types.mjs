@@ -6,7 +6,6 @@
 
 import { readFile, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-
 import openapiTypeScript, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 
 const OPENAPI_URL = new URL('../backend/openapi.json', import.meta.url);

@@ -44,12 +44,12 @@ export const translationsSlice = createSlice({
 export const { translationsReceived } = translationsSlice.actions;
 export const { selectLatestTranslation } = translationsSlice.selectors;
 
-/** Marks a failed `text` as pending until its event arrives. Resolves to the error, if any. */
+/** Marks a failed `text` as pending until its event arrives. Resolves to `{error}`. */
 export const requestTranslationRetry = (text, subject) => async (dispatch) => {
   dispatch(translationsReceived([{ ...text, status: 'pending' }]));
   const { error } = await dispatch(
     conversationsApi.endpoints.retryTranslation.initiate(subject, { track: false }),
   );
   if (error) dispatch(translationsReceived([text]));
-  return error;
+  return { error };
 };

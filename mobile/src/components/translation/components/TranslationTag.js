@@ -4,17 +4,17 @@ import IconCaption from '../../layout/IconCaption';
 
 const ICONS = { pending: 'ellipsis-horizontal', failed: 'refresh', done: 'language' };
 
+/** Returns undefined for a text that needs no translation. */
+export const getTranslationTagLabel = (t, status, doneLabel) =>
+  ({ pending: t('translation.translating'), failed: t('translation.failed'), done: doneLabel })[
+    status
+  ];
+
 /** The line under a text that gives its translation `status`. `doneLabel` is for a finished one. */
 const TranslationTag = ({ status, doneLabel, color }) => {
   const { t } = useTranslation();
-  if (status === 'skipped') return null;
-
-  const labels = {
-    pending: t('translation.translating'),
-    failed: t('translation.failed'),
-    done: doneLabel,
-  };
-  return <IconCaption icon={ICONS[status]} label={labels[status]} color={color} isStrong />;
+  const label = getTranslationTagLabel(t, status, doneLabel);
+  return label ? <IconCaption icon={ICONS[status]} label={label} color={color} isStrong /> : null;
 };
 
 export default TranslationTag;

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useToast } from '../../../context/ToastContext';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import { requestTranslationRetry, selectLatestTranslation } from '../../../state/translationsSlice';
+import useRequestFeedback from '../../layout/hooks/useRequestFeedback';
 
 /**
  * Returns the text to show for `value`, which is the original until a translation is done.
@@ -14,14 +13,12 @@ import { requestTranslationRetry, selectLatestTranslation } from '../../../state
  */
 const useTranslatedText = (value, subject, { isOriginalFirst = false } = {}) => {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const awaitRequest = useRequestFeedback();
   const translation = useSelector((state) => selectLatestTranslation(state, value));
   const [isOriginalShown, setIsOriginalShown] = useState(isOriginalFirst);
 
-  const retryTranslation = async () => {
-    const error = await dispatch(requestTranslationRetry(translation, subject));
-    if (error) showToast(getErrorMessage(error), { tone: 'error' });
-  };
+  const retryTranslation = () =>
+    awaitRequest(dispatch(requestTranslationRetry(translation, subject)));
 
   const isTranslated = translation.status === 'done' && !isOriginalShown;
   return {

@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
+
+import { buildMatch, buildMatchesPage, CONVERSATION_ID } from '../../../testing/chatFactories';
+import { advanceTime, setNetworkConnected } from '../../../testing/device';
+import { buildAccount, buildTranslatedText } from '../../../testing/factories';
+import { fakeServer } from '../../../testing/fakeServer';
+import { fakeSocket } from '../../../testing/fakeSocket';
+import { pressButton, renderChat } from '../../../testing/renderChat';
+import { MESSAGES_ROUTE, serveConversation } from '../../../testing/serveConversation';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+let server;
+
+const typeText = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
+const sendText = (text) => {
+  typeText(text);
+  return pressButton('Send');
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T10:00:00Z') });
+  server = serveConversation(1);
+});
+
+test('an incoming bubble toggles to its original', async () => {
+  await renderChat();
+
+  fireEvent.press(screen.getByText('Show original'));
+
+  expect(screen.getByText('Original 1')).toBeOnTheScreen();
+});
+
+test('an own bubble toggles to what the other member reads', async () => {
+  await renderChat();
+  await sendText('Hello');
+
+  fireEvent.press(screen.getByText('Hello'));
+
+  expect(screen.getByText('[ja] Hello')).toBeOnTheScreen();
+});
+
+test('a message shows as sending while offline, and as sent after reconnecting', async () => {
+  await renderChat();
+  await setNetworkConnected(false);
+  await sendText('Hello');
+  expect(screen.getByText('Sending…')).toBeOnTheScreen();
+
+  await setNetworkConnected(true);
+
+  expect(await screen.findByText(/^Sent 11:00/)).toBeOnTheScreen();
+});
+
+test('Retry sends a failed message', async () => {
+  await renderChat();
+  fakeSocket.acknowledge = () => undefined;
+  await sendText('Hello');
+  await advanceTime(60_000);
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+
+  fakeSocket.acknowledge = server.acknowledgeMessage;
+  await pressButton('Retry');
+
+  expect(screen.getByText(/^Sent /)).toBeOnTheScreen();
+});
+
+test.each([
+  ['only whitespace', ' \n\u200b'],
+  ['2001 code points', '🌷'.repeat(2001)],
+])('a draft of %s is kept but cannot be sent', async (_, text) => {
+  await renderChat();
+
+  typeText(text);
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByLabelText('Message')).toHaveProp('value', text);
+});
+
+test('a message of 2000 emoji is sent', async () => {
+  await renderChat();
+
+  await sendText('🌷'.repeat(2000));
+
+  expect(fakeSocket.sentMessages).toHaveLength(1);
+});
+
+test('a message is sent in the chosen writing language', async () => {
+  await renderChat();
+  await pressButton('Language you write in');
+  fireEvent.press(screen.getByText('Deutsch'));
+  await advanceTime(300);
+
+  await sendText('Hallo');
+
+  expect(fakeSocket.sentMessages).toMatchObject([{ text: 'Hallo', language: 'de' }]);
+});
+
+test('a long press copies the shown text', async () => {
+  await renderChat();
+
+  fireEvent(screen.getByText('Translation 1'), 'longPress');
+  await pressButton('Copy');
+
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('Translation 1');
+});
+
+test('the translation check shows the back-translation', async () => {
+  await renderChat();
+  await sendText('Break a leg');
+  const { id, text } = server.messages.at(-1);
+  fakeServer.respond(`GET /messages/${id}/translation-check`, {
+    translation: text,
+    backTranslation: buildTranslatedText({ translatedText: 'Fracture your leg' }),
+  });
+
+  fireEvent(screen.getByText('Break a leg'), 'longPress');
+  await pressButton('Check translation');
+
+  expect(await screen.findByText('Fracture your leg')).toBeOnTheScreen();
+});
+
+test('a new message is announced once, after its translation', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await renderChat();
+
+  await act(async () =>
+    server.deliverMessage({ text: { status: 'pending', translatedText: null } }),
+  );
+  const text = { ...server.messages[1].text, status: 'done', translatedText: 'Good night' };
+  await act(async () => fakeSocket.emit('message:translated', { text }));
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Yuki: Good night']]);
+});
+
+test('the scam warning opens the report sheet', async () => {
+  server.storeMessage({ scamWarning: true });
+  await renderChat();
+
+  await pressButton('Report');
+
+  expect(screen.getByText('Report Yuki')).toBeOnTheScreen();
+});
+
+test('the asleep hint appears when the active hours of the other member end', async () => {
+  jest.setSystemTime(new Date('2027-01-08T22:59:00+09:00'));
+  await renderChat();
+  expect(screen.queryByText(/probably asleep/)).not.toBeOnTheScreen();
+
+  await advanceTime(61_000);
+
+  expect(screen.getByText(/^Yuki is probably asleep/)).toBeOnTheScreen();
+});
+
+test('Unmatch asks first, then returns to Matches', async () => {
+  fakeServer.respond(`DELETE /matches/${CONVERSATION_ID}`, null);
+  const { getCurrentRoute } = await renderChat();
+  await pressButton('More options');
+  await pressButton('Unmatch');
+  expect(fakeServer.getRequests(`DELETE /matches/${CONVERSATION_ID}`)).toEqual([]);
+
+  await pressButton('Unmatch');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Matches' } });
+});
+
+test('the chat closes when the match ends', async () => {
+  await renderChat();
+
+  await act(async () => fakeSocket.emit('match:ended', { id: CONVERSATION_ID }));
+
+  expect(screen.getByText('This chat has ended')).toBeOnTheScreen();
+  expect(screen.queryByText('Translation 1')).not.toBeOnTheScreen();
+});
+
+test('a suspended member sees the cause in place of the composer', async () => {
+  await renderChat({ account: buildAccount({ status: 'suspended' }) });
+
+  expect(screen.getByText(/your account is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+test('a chat whose history cannot load shows the last message of the Matches list', async () => {
+  fakeServer.refuse(MESSAGES_ROUTE, 500, { code: 'internal_error' });
+
+  await renderChat();
+
+  expect(screen.getByText('Translation 1')).toBeOnTheScreen();
+});
+
+test('a chat that is not on a loaded Matches page opens', async () => {
+  fakeServer.respond('GET /matches', buildMatchesPage([]));
+  fakeServer.respond(`GET /matches/${CONVERSATION_ID}`, buildMatch());
+
+  await renderChat();
+
+  expect(screen.getByText('Yuki')).toBeOnTheScreen();
+});

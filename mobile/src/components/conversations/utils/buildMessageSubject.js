@@ -1,0 +1,2 @@
+/** @returns {import('../../../api/generated/schema').TranslationRetryRequest} */
+export const buildMessageSubject = (message) => ({ subjectType: 'message', subjectId: message.id });
