@@ -115,7 +115,3 @@ class User(Base):
     @property
     def verified(self) -> bool:
         return self.verification_status is VerificationStatus.VERIFIED
-
-    @property
-    def is_active_moderator(self) -> bool:
-        return self.role is Role.MODERATOR and self.status is UserStatus.ACTIVE
