@@ -1,10 +1,10 @@
 PYTHON ?= python3
 BIN := .venv/bin
 
-.PHONY: help install lock lint format test migrate migration openapi
+.PHONY: help install lock lint format test migrate migration openapi benchmark benchmark-faults benchmark-sockets
 
 help: ## List the targets
-	@awk -F ':.*## ' '/^[a-z-]+:.*## / {printf "  make %-10s %s\n", $$1, $$2}' Makefile
+	@awk -F ':.*## ' '/^[a-z-]+:.*## / {printf "  make %-18s %s\n", $$1, $$2}' Makefile
 
 install: ## Create .venv and install the locked packages
 	$(PYTHON) -m venv .venv
@@ -34,3 +34,12 @@ migration: ## Generate a migration from the models: make migration MESSAGE="Add 
 
 openapi: ## Write openapi.json
 	$(BIN)/python -m app.commands.export_openapi openapi.json
+
+benchmark: ## Time every route: make benchmark MEMBER_COUNT=1000000
+	$(BIN)/python -m benchmarks.routes
+
+benchmark-faults: ## Exchange 10,000 messages while processes and connections fail
+	$(BIN)/python -m benchmarks.faults
+
+benchmark-sockets: ## Hold 5,000 sockets at 200 messages a second for 2 minutes
+	$(BIN)/python -m benchmarks.sockets
