@@ -4,7 +4,7 @@ pytest_plugins = [
     "tests.support.external_services",
     "tests.support.images",
     "tests.support.members",
-    "tests.support.moderation",
     "tests.support.requests",
+    "tests.support.moderation",
     "tests.support.sockets",
 ]

@@ -2,7 +2,7 @@
 
 import base64
 import io
-import math
+import struct
 from contextlib import suppress
 from dataclasses import dataclass
 from typing import BinaryIO
@@ -47,34 +47,46 @@ def convert_image(file: BinaryIO, max_pixel_count: int) -> ConvertedImage:
                 )
             image = _normalize_image(source)
     # The decoders report corrupt data with all of these types.
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+    except (EOFError, LookupError, OSError, RuntimeError, SyntaxError, ValueError) as error:
         raise UnreadableImageError(
             f"File is not a complete image in one of these formats: {', '.join(ACCEPTED_FORMATS)}"
         ) from error
 
-    full = _encode_image(image, "JPEG")
-    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
-    thumbnail = _encode_image(image, "JPEG")
-    image.thumbnail((PREVIEW_EDGE_PIXELS, PREVIEW_EDGE_PIXELS))
-    preview = base64.b64encode(_encode_image(image, "PNG")).decode()
-    return ConvertedImage(full, thumbnail, f"data:image/png;base64,{preview}")
+    thumbnail = _reduce_image(image, THUMBNAIL_EDGE_PIXELS)
+    preview = _encode_image(_reduce_image(thumbnail, PREVIEW_EDGE_PIXELS), "PNG")
+    return ConvertedImage(
+        full=_encode_image(image, "JPEG"),
+        thumbnail=_encode_image(thumbnail, "JPEG"),
+        preview_data_uri=f"data:image/png;base64,{base64.b64encode(preview).decode()}",
+    )
 
 
 def _normalize_image(source: Image.Image) -> Image.Image:
     icc_profile = source.info.get("icc_profile")
     # A JPEG can be decoded at a fraction of its size, which is several times faster.
-    scale = FULL_EDGE_PIXELS / max(source.size)
-    source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
+    source.draft(None, _calculate_reduced_size(source, FULL_EDGE_PIXELS))
+    source.load()
 
-    image = _convert_to_resizable_mode(source)
-    image.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS))
-    ImageOps.exif_transpose(image, in_place=True)
+    image = _reduce_image(_convert_to_resizable_mode(source), FULL_EDGE_PIXELS)
+    # Some cameras and editors write malformed EXIF data, which does not affect the pixels.
+    with suppress(LookupError, SyntaxError, TypeError, ValueError, struct.error):
+        ImageOps.exif_transpose(image, in_place=True)
 
     alpha = image.getchannel("A") if image.mode in {"RGBA", "LA"} else None
     # A new image carries none of the source's metadata.
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(_convert_to_srgb(image, icc_profile), mask=alpha)
     return canvas
+
+
+def _reduce_image(image: Image.Image, max_edge_pixels: int) -> Image.Image:
+    # `Image.thumbnail` would round the short edge of a very narrow image to 0.
+    return image.resize(_calculate_reduced_size(image, max_edge_pixels), reducing_gap=2)
+
+
+def _calculate_reduced_size(image: Image.Image, max_edge_pixels: int) -> tuple[int, int]:
+    scale = min(1, max_edge_pixels / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
