@@ -9,6 +9,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from app.config import Settings
 from app.models import Allowance, BannedIdentity, Preferences, User
+from app.services.moderation.sanctions import restore_suspension
 from app.services.sessions import build_ban_error, create_session
 from app.unit_of_work import UnitOfWork
 
@@ -38,4 +39,5 @@ async def sign_in_identity(
         user_id = (await uow.session.scalars(select(User.id).where(column == identity))).one()
     else:
         uow.session.add_all([Preferences(user_id=user_id), Allowance(user_id=user_id)])
+        await restore_suspension(uow, user_id, identity_hash)
     return await create_session(uow, user_id)

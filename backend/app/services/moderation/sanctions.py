@@ -36,13 +36,24 @@ def warn_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
 
 
 async def suspend_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
-    if user.status is not UserStatus.ACTIVE:
-        return
-    user.status = UserStatus.SUSPENDED
-    user.status_reason = reason
-    user.status_changed_at = get_now()
-    await emit_matches_hidden(uow, user.id)
-    uow.emit_event(user.id, AccountUpdatedEvent())
+    """Suspend the user. A deleted one only keeps the reason, for `restore_suspension`."""
+    if user.status is not UserStatus.BANNED:
+        user.status_reason = reason
+        uow.emit_event(user.id, AccountUpdatedEvent())
+    if user.status is UserStatus.ACTIVE:
+        user.status = UserStatus.SUSPENDED
+        user.status_changed_at = get_now()
+        await emit_matches_hidden(uow, user.id)
+
+
+async def restore_suspension(uow: UnitOfWork, new_user_id: UUID, identity_hash: str) -> None:
+    """Move the suspension of a deleted account to the new account of the same identity."""
+    deleted_user = await uow.session.scalar(
+        select(User).where(User.identity_hash == identity_hash, User.status_reason.is_not(None))
+    )
+    if deleted_user and deleted_user.status_reason:
+        await suspend_user(uow, await lock_user(uow, new_user_id), deleted_user.status_reason)
+        deleted_user.status_reason = None
 
 
 async def ban_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
