@@ -1,0 +1,24 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { selectAccount, useUpdateAccountMutation } from '../api/accountApi';
+import useRequestFeedback from '../components/layout/hooks/useRequestFeedback';
+import { setAppLanguage } from '../state/settingsSlice';
+
+/**
+ * Returns `changeLanguage(language)`, which resolves to whether the language changed.
+ * For a member with a profile it saves the language first, so that translations follow it.
+ */
+const useChangeLanguage = () => {
+  const dispatch = useDispatch();
+  const awaitRequest = useRequestFeedback();
+  const hasProfile = useSelector((state) => Boolean(selectAccount(state)?.profile));
+  const [updateAccount] = useUpdateAccountMutation();
+
+  return async (language) => {
+    if (hasProfile && !(await awaitRequest(updateAccount({ language })))) return false;
+    dispatch(setAppLanguage(language));
+    return true;
+  };
+};
+
+export default useChangeLanguage;
