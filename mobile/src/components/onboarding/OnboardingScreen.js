@@ -1,0 +1,125 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDispatch } from 'react-redux';
+
+import { useSaveProfileMutation } from '../../api/accountApi';
+import { useConfirm } from '../../context/DialogContext';
+import { useToast } from '../../context/ToastContext';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import useAccount from '../../state/hooks/useAccount';
+import { clearOnboardingDraft } from '../../state/onboardingSlice';
+import { endSession } from '../../state/sessionThunks';
+import Button from '../layout/Button';
+import FormHeading from '../layout/FormHeading';
+import useAnnouncement from '../layout/hooks/useAnnouncement';
+import Screen from '../layout/Screen';
+import { applyServerErrors } from '../profileForm/utils/profileSchema';
+import StepHeader from './components/StepHeader';
+import useOnboardingForm from './hooks/useOnboardingForm';
+import STEPS from './steps';
+import hasEnoughPhotos from './utils/hasEnoughPhotos';
+
+const OnboardingScreen = () => {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const account = useAccount();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const [saveProfile, { isLoading: isSaving }] = useSaveProfileMutation();
+  const { form, stepIndex, setStepIndex } = useOnboardingForm();
+  const [refusedStep, setRefusedStep] = useState(null);
+  const step = STEPS[stepIndex];
+  const { isScrollable = true } = step;
+  const isLastStep = stepIndex === STEPS.length - 1;
+  const title = t(`onboarding.${step.key}Title`);
+  useAnnouncement(title);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (stepIndex > 0) setStepIndex(stepIndex - 1);
+      return stepIndex > 0;
+    });
+    return () => subscription.remove();
+  }, [setStepIndex, stepIndex]);
+
+  const openStepOfFields = (invalidNames) =>
+    setStepIndex(
+      STEPS.findIndex(({ fieldNames }) => fieldNames.some((name) => invalidNames.includes(name))),
+    );
+
+  const submitProfile = async (values) => {
+    const { error } = await saveProfile({ ...values, language: i18n.language });
+    if (!error) {
+      dispatch(clearOnboardingDraft());
+      return;
+    }
+    const invalidNames = applyServerErrors(error, form.setError);
+    if (invalidNames.length > 0) openStepOfFields(invalidNames);
+    else showToast(getErrorMessage(error), { tone: 'error' });
+  };
+
+  const handleContinue = async () => {
+    if (isLastStep) {
+      await form.handleSubmit(submitProfile, (errors) => openStepOfFields(Object.keys(errors)))();
+      return;
+    }
+    const isValid =
+      step.key === 'photos'
+        ? hasEnoughPhotos(account)
+        : await form.trigger(step.fieldNames, { shouldFocus: true });
+    setRefusedStep(isValid ? null : step);
+    if (isValid) setStepIndex(stepIndex + 1);
+  };
+
+  const handleBack = async () => {
+    if (stepIndex > 0) {
+      setStepIndex(stepIndex - 1);
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: t('onboarding.leaveTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) dispatch(endSession());
+  };
+
+  return (
+    <Screen
+      key={step.key}
+      isScrollable={isScrollable}
+      offlineMessage={t('common.offlineConnect')}
+      header={<StepHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={handleBack} />}
+      footer={
+        <Button
+          label={isLastStep ? t('onboarding.finish') : t('common.continue')}
+          isBusy={isSaving}
+          onPress={handleContinue}
+        />
+      }
+      contentStyle={styles.screenContent}
+    >
+      {(isScrollable || !isKeyboardVisible) && (
+        <FormHeading title={title} subtitle={t(`onboarding.${step.key}Subtitle`)} />
+      )}
+      <View style={styles.stepContent}>
+        {step.renderContent({
+          control: form.control,
+          onSubmit: handleContinue,
+          wasRefused: refusedStep === step,
+        })}
+      </View>
+    </Screen>
+  );
+};
+
+export default OnboardingScreen;
+
+const styles = StyleSheet.create({
+  screenContent: { gap: 12, paddingTop: 4 },
+  stepContent: { flexGrow: 1, flexShrink: 1, gap: 18 },
+});

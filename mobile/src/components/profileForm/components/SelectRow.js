@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import Icon from '../../layout/Icon';
+import ListRow from '../../layout/ListRow';
+import RowGroup from '../../layout/RowGroup';
+import Sheet from '../../layout/Sheet';
+import FieldFrame from './FieldFrame';
+
+/** A row that shows the current choice and opens `renderList(handleChange)` in a sheet. */
+const SelectRow = ({ label, title, error, onChange, renderList, ...rowProps }) => {
+  const [isOpen, setIsOpen] = useState(false);
+
+  const handleOpen = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+
+  const handleChange = (option) => {
+    Keyboard.dismiss();
+    setIsOpen(false);
+    onChange(option);
+  };
+
+  return (
+    <FieldFrame label={label} error={error}>
+      <RowGroup>
+        <ListRow
+          title={title}
+          aria-label={`${label}, ${title}`}
+          trailing={<Icon name="chevron-down" size={18} color="textMuted" />}
+          onPress={handleOpen}
+          {...rowProps}
+        />
+      </RowGroup>
+      <Sheet isVisible={isOpen} title={label} hasList onClose={() => setIsOpen(false)}>
+        {renderList(handleChange)}
+      </Sheet>
+    </FieldFrame>
+  );
+};
+
+export default SelectRow;

@@ -1,0 +1,10 @@
+/** The icon of each looking-for and distance approach value. */
+export const OPTION_ICONS = {
+  relationship: 'heart-outline',
+  friendship: 'people-outline',
+  marriage: 'diamond-outline',
+  not_sure: 'compass-outline',
+  visit_often: 'calendar-outline',
+  open_to_relocate: 'airplane-outline',
+  take_it_slow: 'leaf-outline',
+};
