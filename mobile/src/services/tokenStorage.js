@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+const TOKEN_KEY = 'sessionToken';
+
+const tokenStorage = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+};
+
+export default tokenStorage;

@@ -1,0 +1,40 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { activateLanguage } from '../src/i18n';
+import { fakeServer } from './fakeServer';
+import { fakeSocket } from './fakeSocket';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('socket.io-client', () => require('./fakeSocket'));
+// The real component loads its font asynchronously, which updates state outside `act`.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+configure({ asyncUtilTimeout: 10000 });
+
+beforeEach(async () => {
+  activateLanguage('en');
+  fakeServer.reset();
+  fakeSocket.reset();
+  await AsyncStorage.clear();
+});
