@@ -102,6 +102,11 @@ class User(Base):
         Index(None, "boost_until", postgresql_where=text("boost_until IS NOT NULL")),
         Index(None, "tier_expires_at", postgresql_where=text("tier_expires_at IS NOT NULL")),
         Index(None, "status", "status_changed_at", postgresql_where=text("status <> 'active'")),
+        Index(
+            "ix_users_awaiting_erasure",
+            "status_changed_at",
+            postgresql_where=text("status = 'deleted' AND erased_at IS NULL"),
+        ),
     )
 
     @property

@@ -110,6 +110,7 @@ def _select_deleted_user_ids(min_age: timedelta) -> Select[UUID]:
     return (
         select(User.id)
         .where(User.status == UserStatus.DELETED, User.status_changed_at <= get_now() - min_age)
+        .order_by(User.status_changed_at)
         .limit(BATCH_SIZE)
     )
 

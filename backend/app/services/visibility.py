@@ -12,7 +12,7 @@ from app.models.enums import UserStatus
 from app.schemas.errors import ErrorCode
 from app.unit_of_work import UnitOfWork
 
-# Unlike a suspension, these are permanent: not even the owner or the queue sees the photos.
+# Unlike a suspension, these statuses are permanent and prevent signing in to the account.
 CLOSED_STATUSES = (UserStatus.BANNED, UserStatus.DELETED)
 
 ViewerId = UUID | SQLColumnExpression[UUID]

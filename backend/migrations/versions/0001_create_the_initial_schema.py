@@ -383,6 +383,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_index(
+        "ix_users_awaiting_erasure",
+        "users",
+        ["status_changed_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'deleted' AND erased_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_users_boost_until"),
         "users",
         ["boost_until"],
@@ -879,6 +886,11 @@ def downgrade() -> None:
         op.f("ix_users_boost_until"),
         table_name="users",
         postgresql_where=sa.text("boost_until IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_users_awaiting_erasure",
+        table_name="users",
+        postgresql_where=sa.text("status = 'deleted' AND erased_at IS NULL"),
     )
     op.drop_table("users")
     op.drop_index(

@@ -119,6 +119,21 @@ async def test_registering_again_does_not_lift_suspension(
     assert (await get_json(client, "/me"))["status"] == "suspended"
 
 
+async def test_lifted_suspension_does_not_return_with_another_account(
+    member, sanction_member, client, sign_in_by_phone, moderator
+):
+    await sanction_member(member, "suspend")
+    await member.delete("/me")
+    await sign_in_by_phone(member.phone)
+    second_account = await get_json(client, "/me")
+    await moderator.delete(f"/moderation/suspensions/{second_account['id']}")
+    await client.delete("/me")
+
+    await sign_in_by_phone(member.phone)
+
+    assert (await get_json(client, "/me"))["status"] == "active"
+
+
 async def test_ban_cannot_be_lifted_as_a_suspension(member, sanction_member, moderator):
     await sanction_member(member, "ban")
 
