@@ -32,7 +32,7 @@ class FeedKey(NamedTuple):
     id: UUID
 
 
-_START_KEY = FeedKey(True, True, datetime.max, UUID(int=0))  # noqa: DTZ901
+START_KEY = FeedKey(True, True, datetime.max, UUID(int=0))  # noqa: DTZ901
 
 _IS_BOOSTED = User.boost_until > bindparam("now")
 _IS_AFTER_KEY = tuple_(*RANK_COLUMNS) < tuple_(
@@ -58,7 +58,7 @@ _REGULAR_QUERY = (
 
 
 async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[PublicProfile]:
-    after_key = decode_cursor(page.cursor, FeedKey) if page.cursor else _START_KEY
+    after_key = decode_cursor(page.cursor, FeedKey) if page.cursor else START_KEY
     preferences = await uow.session.get_one(Preferences, viewer.id)
     parameters = {
         **build_candidate_parameters(viewer, preferences),
@@ -73,7 +73,7 @@ async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[Pub
             _BOOSTED_QUERY, {**parameters, "limit": page.limit + 1}
         )
         # The regular profiles follow the last boosted one, from their own start.
-        parameters |= _START_KEY._asdict()
+        parameters |= START_KEY._asdict()
     if missing_count := page.limit + 1 - len(boosted_users):
         regular_users += await uow.session.scalars(
             _REGULAR_QUERY, {**parameters, "limit": missing_count, "segment_limit": missing_count}
