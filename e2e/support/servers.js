@@ -1,19 +1,22 @@
 /** The processes that Playwright starts, on a database, a Redis database and ports of their own. */
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './environment';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'e2e/output');
-const WEB_DIRECTORY = 'dist';
+const ENV_FILE = path.join(ROOT_DIRECTORY, 'backend/.env');
+
+if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 
 const replacePath = (url, pathname) => Object.assign(new URL(url), { pathname }).href;
 
 const backendOptions = {
   cwd: path.join(ROOT_DIRECTORY, 'backend'),
   env: {
-    DATABASE_URL: replacePath(process.env.TEST_DATABASE_URL ?? 'postgresql:///', '/same_moon_e2e'),
-    REDIS_URL: replacePath(process.env.TEST_REDIS_URL ?? 'redis://127.0.0.1:6379', '/14'),
+    DATABASE_URL: replacePath(process.env.DATABASE_URL ?? 'postgresql:///', '/same_moon_e2e'),
+    REDIS_URL: replacePath(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379', '/14'),
     MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'media'),
   },
   timeout: 120_000,
@@ -34,7 +37,7 @@ export const servers = [
   {
     name: 'app',
     cwd: path.join(ROOT_DIRECTORY, 'mobile/dev'),
-    command: `npx expo export --platform web --output-dir ${WEB_DIRECTORY} && npx expo serve --port ${APP_PORT}`,
+    command: `npx expo export --platform web && npx expo serve --port ${APP_PORT}`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: API_URL },
     url: APP_URL,
     timeout: 600_000,
