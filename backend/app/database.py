@@ -27,8 +27,12 @@ def create_database_engine(settings: DatabaseSettings, *, pre_ping: bool = False
             "dsn": settings.database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
-            # JIT compilation takes longer than any of the queries.
-            "server_settings": {"jit": "off"},
+            "server_settings": {
+                # JIT compilation takes longer than any of the queries.
+                "jit": "off",
+                # The default assumes rotating disks, and so prefers table scans to index lookups.
+                "random_page_cost": "1.1",
+            },
         },
         pool_size=settings.database_pool_size,
         max_overflow=0,

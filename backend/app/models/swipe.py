@@ -19,7 +19,15 @@ class Like(Base):
 
     __table_args__ = (
         UniqueConstraint("from_user_id", "to_user_id"),
-        Index("ix_likes_incoming", "to_user_id", "state", "priority", "created_at", "id"),
+        Index(
+            "ix_likes_incoming",
+            "to_user_id",
+            "state",
+            "priority",
+            "created_at",
+            "id",
+            postgresql_include=["from_user_id"],
+        ),
     )
 
 

@@ -99,6 +99,10 @@ class User(Base):
             postgresql_include=["interested_in", "boost_until"],
             postgresql_where=text("is_discoverable"),
         ),
+        # For an age range so rare that the feed would read most of `ix_users_feed`.
+        Index(
+            None, "home_country", "gender", "birth_date", postgresql_where=text("is_discoverable")
+        ),
         Index(None, "boost_until", postgresql_where=text("boost_until IS NOT NULL")),
         Index(None, "tier_expires_at", postgresql_where=text("tier_expires_at IS NOT NULL")),
         Index(None, "status", "status_changed_at", postgresql_where=text("status <> 'active'")),

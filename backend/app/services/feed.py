@@ -8,15 +8,15 @@ from pydantic import NaiveDatetime
 from sqlalchemy import bindparam, select, tuple_
 
 from app.clock import get_now
-from app.models import Preferences, User
+from app.models import User
 from app.schemas.base import Page
 from app.schemas.profile import PublicProfile
 from app.services.candidates import (
     IS_CANDIDATE,
     RANK_COLUMNS,
     RANK_ORDER,
-    build_candidate_parameters,
-    select_top_per_segment,
+    load_candidate_parameters,
+    select_best_candidates,
 )
 from app.services.pagination import PageRequest, decode_cursor, split_page
 from app.services.public_profiles import build_public_profiles
@@ -46,12 +46,7 @@ _BOOSTED_QUERY = (
     .limit(bindparam("limit"))
 )
 
-_SEGMENTS = select_top_per_segment(_IS_AFTER_KEY & _IS_BOOSTED.is_not(True))
-_REGULAR_PAGE = (
-    _SEGMENTS.order_by(*(column.desc() for column in _SEGMENTS.selected_columns))
-    .limit(bindparam("limit"))
-    .subquery()
-)
+_REGULAR_PAGE = select_best_candidates(_IS_AFTER_KEY & _IS_BOOSTED.is_not(True)).subquery()
 _REGULAR_QUERY = (
     select(User).join(_REGULAR_PAGE, _REGULAR_PAGE.c.id == User.id).order_by(*RANK_ORDER)
 )
@@ -59,12 +54,8 @@ _REGULAR_QUERY = (
 
 async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[PublicProfile]:
     after_key = decode_cursor(page.cursor, FeedKey) if page.cursor else START_KEY
-    preferences = await uow.session.get_one(Preferences, viewer.id)
-    parameters = {
-        **build_candidate_parameters(viewer, preferences),
-        **after_key._asdict(),
-        "now": get_now(),
-    }
+    parameters = await load_candidate_parameters(uow, viewer)
+    parameters |= {**after_key._asdict(), "now": get_now()}
 
     boosted_users: list[User] = []
     regular_users: list[User] = []

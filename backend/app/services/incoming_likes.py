@@ -12,7 +12,7 @@ from app.models.enums import LikeState, PhotoModeration, Tier
 from app.models.user import MIN_APPROVED_PHOTO_COUNT
 from app.schemas.swipe import BlurredLike, IncomingLike, LikesPage
 from app.services.allowances import get_effective_tier
-from app.services.pagination import PageRequest, decode_cursor, split_page
+from app.services.pagination import CursorInteger, PageRequest, decode_cursor, split_page
 from app.services.public_profiles import build_public_profiles, get_profile_source
 from app.services.scam_detection import contains_payment_details
 from app.services.translations import SourceText, request_translations
@@ -52,26 +52,29 @@ _LISTED_LIKE_QUERY = _select_listed_likes(Like.id).where(Like.id == bindparam("l
 
 
 async def list_likes(uow: UnitOfWork, viewer: User, page: PageRequest) -> LikesPage:
-    query = _FIRST_PAGE_QUERY
+    """Counting checks every sender, so later pages take `total_count` from the cursor."""
     parameters: dict[str, object] = {"viewer_id": viewer.id, "limit": page.limit + 1}
     if page.cursor:
         query = _NEXT_PAGE_QUERY
-        priority, created_at, like_id = decode_cursor(page.cursor, tuple[bool, AwareDatetime, UUID])
+        priority, created_at, like_id, total_count = decode_cursor(
+            page.cursor, tuple[bool, AwareDatetime, UUID, CursorInteger]
+        )
         parameters |= {"priority": priority, "created_at": created_at, "id": like_id}
+    else:
+        query = _FIRST_PAGE_QUERY
+        total_count = (await uow.session.scalars(_COUNT_QUERY, parameters)).one()
 
     result = await uow.session.execute(query, parameters)
     rows, next_cursor = split_page(
         result.all(),
         page.limit,
-        get_key=lambda row: (row.Like.priority, row.Like.created_at, row.Like.id),
+        get_key=lambda row: (row.Like.priority, row.Like.created_at, row.Like.id, total_count),
     )
     items: list[IncomingLike | BlurredLike] = []
     if get_effective_tier(viewer) is Tier.FREE:
         items += [BlurredLike(priority=row.Like.priority, preview=row.preview) for row in rows]
     else:
         items += await _build_incoming_likes(uow, viewer, rows)
-
-    total_count = await uow.session.scalar(_COUNT_QUERY, {"viewer_id": viewer.id})
     return LikesPage(items=items, next_cursor=next_cursor, total_count=total_count)
 
 

@@ -5,16 +5,16 @@ from datetime import datetime
 from typing import TypeGuard
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, desc, select, union_all
+from sqlalchemy import any_, bindparam, desc, false, select, true, union_all
 
 from app.clock import get_now
-from app.models import DailyPicks, Preferences, User
+from app.models import DailyPicks, User
 from app.schemas.picks import Pick, PicksPage
 from app.services.allowances import lock_allowance, start_current_day
 from app.services.candidates import (
     IS_AVAILABLE,
-    build_candidate_parameters,
-    select_top_per_segment,
+    load_candidate_parameters,
+    select_best_candidates,
 )
 from app.services.compatibility import build_pick_reason, calculate_compatibility
 from app.services.local_time import get_local_date
@@ -28,8 +28,8 @@ POOL_SIZE = 100
 # Each tier is read separately, because in feed order Unlimited members would fill the pool.
 _POOL = (
     union_all(
-        select_top_per_segment(User.is_unlimited.is_(True)),
-        select_top_per_segment(User.is_unlimited.is_(False)),
+        select_best_candidates(User.is_unlimited == true()),
+        select_best_candidates(User.is_unlimited == false()),
     )
     .order_by(desc("rank_score"))
     .limit(POOL_SIZE)
@@ -83,15 +83,12 @@ async def _refresh_picks(uow: UnitOfWork, viewer: User, now: datetime) -> DailyP
 
 
 async def _choose_profile_ids(uow: UnitOfWork, viewer: User, now: datetime) -> list[UUID]:
-    preferences = await uow.session.get_one(Preferences, viewer.id)
-    segment_count = len(preferences.countries) * len(preferences.genders)
+    parameters = await load_candidate_parameters(uow, viewer)
+    segment_count = len(parameters["countries"]) * len(parameters["genders"])
+    # One segment must be able to supply every pick, because the others can be empty.
+    segment_limit = max(PICK_COUNT, POOL_SIZE // segment_count)
     pool = await uow.session.scalars(
-        _POOL_QUERY,
-        {
-            **build_candidate_parameters(viewer, preferences),
-            # One segment must be able to supply every pick, because the others can be empty.
-            "segment_limit": max(PICK_COUNT, POOL_SIZE // segment_count),
-        },
+        _POOL_QUERY, {**parameters, "limit": POOL_SIZE, "segment_limit": segment_limit}
     )
     best_users = heapq.nlargest(
         PICK_COUNT, pool, key=lambda user: calculate_compatibility(viewer, user, now)

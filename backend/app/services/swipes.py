@@ -27,6 +27,9 @@ _IS_INCOMING = (Like.from_user_id == bindparam("recipient_id")) & (
     Like.to_user_id == bindparam("sender_id")
 )
 _PAIR_LIKES_QUERY = select(Like).where(_IS_OUTGOING | _IS_INCOMING)
+_INCOMING_PASS_QUERY = select(Pass).where(
+    Pass.from_user_id == bindparam("recipient_id"), Pass.to_user_id == bindparam("sender_id")
+)
 _INSERT_PASS = insert(Pass).on_conflict_do_nothing()
 _PASS_INCOMING_LIKE = (
     update(Like)
@@ -94,7 +97,8 @@ async def _charge_like(uow: UnitOfWork, sender: User, request: LikeRequest) -> L
 
 async def _deliver_like(uow: UnitOfWork, like: Like, sender: User, recipient: User) -> None:
     """Save an unreciprocated like, and announce it only if the recipient can see it."""
-    if await uow.session.get(Pass, (recipient.id, sender.id)):
+    pair = {"sender_id": sender.id, "recipient_id": recipient.id}
+    if await uow.session.scalar(_INCOMING_PASS_QUERY, pair):
         like.state = LikeState.PASSED
     uow.session.add(like)
     await uow.session.flush()

@@ -404,6 +404,13 @@ def upgrade() -> None:
         postgresql_include=["interested_in", "boost_until"],
         postgresql_where=sa.text("is_discoverable"),
     )
+    op.create_index(
+        op.f("ix_users_home_country_gender_birth_date"),
+        "users",
+        ["home_country", "gender", "birth_date"],
+        unique=False,
+        postgresql_where=sa.text("is_discoverable"),
+    )
     op.create_index(op.f("ix_users_identity_hash"), "users", ["identity_hash"], unique=False)
     op.create_index(
         op.f("ix_users_status_status_changed_at"),
@@ -556,6 +563,7 @@ def upgrade() -> None:
         "likes",
         ["to_user_id", "state", "priority", "created_at", "id"],
         unique=False,
+        postgresql_include=["from_user_id"],
     )
     op.create_table(
         "match_participants",
@@ -852,7 +860,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_match_participants_partner_id"), table_name="match_participants")
     op.drop_table("match_participants")
-    op.drop_index("ix_likes_incoming", table_name="likes")
+    op.drop_index("ix_likes_incoming", table_name="likes", postgresql_include=["from_user_id"])
     op.drop_table("likes")
     op.drop_table("daily_picks")
     op.drop_index(op.f("ix_call_proposals_conversation_id"), table_name="call_proposals")
@@ -876,6 +884,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status <> 'active'"),
     )
     op.drop_index(op.f("ix_users_identity_hash"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_home_country_gender_birth_date"),
+        table_name="users",
+        postgresql_where=sa.text("is_discoverable"),
+    )
     op.drop_index(
         "ix_users_feed",
         table_name="users",

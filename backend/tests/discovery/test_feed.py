@@ -113,6 +113,18 @@ async def test_pages_list_every_candidate_once_in_rank_order(create_member, limi
     assert [profile["userId"] for profile in profiles] == await get_user_ids(viewer, "/feed")
 
 
+async def test_page_has_best_profiles_when_countries_outnumber_its_size(create_member):
+    viewer = await create_member()
+    candidates = [
+        await create_member(home_country=country, last_active_at=get_time_ago(hours=index))
+        for index, country in enumerate(["JP", "US", "JP", "BR", "DE", "ES", "FR", "IT"])
+    ]
+
+    user_ids = await get_user_ids(viewer, "/feed", limit=3)
+
+    assert user_ids == [candidate.id for candidate in candidates[:3]]
+
+
 async def test_swipe_between_pages_skips_no_candidate(create_member):
     viewer = await create_member()
     first = await create_member()
