@@ -1,0 +1,34 @@
+import { expect, test } from '../support/fixtures';
+import {
+  answerDialog,
+  clickRow,
+  getButton,
+  getHeading,
+  openSetting,
+  setAppFake,
+} from '../support/settings';
+
+test('acceptance 7: Verification pass', async ({ createMember, openApp }) => {
+  const noah = await createMember('noah', { photoCount: 2 });
+  const page = await openApp(noah, { permissions: ['camera'] });
+  const badge = page.getByRole('img', { name: 'Verified' });
+
+  await openSetting(page, 'Verify your photos');
+  await getButton(page, 'Agree and continue').click();
+  await getButton(page, 'Start scan').click();
+  await expect(getHeading(page, 'You’re verified')).toBeVisible();
+  await getButton(page, 'Done').click();
+  await expect(badge).toBeVisible();
+
+  await setAppFake(page, 'photoPicker', 'samples');
+  await clickRow(page, 'Edit profile');
+  await clickRow(page, 'Photo 2');
+  await getButton(page, 'Replace').click();
+  const replacement = page.waitForResponse('**/photos/order');
+  await answerDialog(page, 'Continue');
+  await replacement;
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByRole('button', { name: 'Verify your photos' })).toBeVisible();
+  await expect(badge).toBeHidden();
+});
