@@ -7,9 +7,9 @@ row. A rollback or a crash therefore leaves no orphaned file, and no task scans 
 from collections.abc import Iterable, Mapping
 from contextlib import suppress
 from datetime import timedelta
+from pathlib import Path
 from uuid import UUID
 
-import aiofiles
 import aiofiles.os
 from sqlalchemy import select
 
@@ -22,6 +22,10 @@ from app.unit_of_work import UnitOfWork
 
 UNCOMMITTED_FILE_TTL = timedelta(minutes=15)
 DELETION_BATCH_SIZE = 500
+
+# One thread switch per file, where `aiofiles.open` takes three.
+_read_bytes = aiofiles.os.wrap(Path.read_bytes)
+_write_bytes = aiofiles.os.wrap(Path.write_bytes)
 
 
 def build_photo_key(photo_id: UUID, size: PhotoSize) -> str:
@@ -47,8 +51,7 @@ def _build_key(directory: str, owner_id: UUID, suffix: str) -> str:
 
 async def read_file(uow: UnitOfWork, key: str) -> bytes:
     try:
-        async with aiofiles.open(uow.settings.media_directory / key, "rb") as file:
-            return await file.read()
+        return await _read_bytes(uow.settings.media_directory / key)
     except FileNotFoundError as error:
         raise NotFoundError("Image file was not found") from error
 
@@ -62,8 +65,7 @@ async def write_files(uow: UnitOfWork, contents_by_key: Mapping[str, bytes]) -> 
     for key, content in contents_by_key.items():
         path = uow.settings.media_directory / key
         await aiofiles.os.makedirs(path.parent, exist_ok=True)
-        async with aiofiles.open(path, "wb") as file:
-            await file.write(content)
+        await _write_bytes(path, content)
     await uow.session.delete(deletion)
 
 
