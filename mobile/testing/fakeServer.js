@@ -20,7 +20,7 @@ apiClient.defaults.adapter = async (config) => {
 
 /** Answers the requests of the app's axios client. A route is a string such as "GET /me". */
 export const fakeServer = {
-  /** `response` is a body, or a function from `{body, params, headers}` to a body or its promise. */
+  /** `response` is a body, or a sync or async function of `{body, params, headers}`. */
   respond: (route, response) => {
     handlersByRoute.set(route, typeof response === 'function' ? response : () => response);
   },

@@ -20,7 +20,7 @@ export const renderChat = async (options) => {
 };
 
 /** Presses a button, and waits for its requests and for a sheet's transition. */
-export const pressButton = async (name) => {
+export const pressAndWait = async (name) => {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(300);
 };

@@ -7,7 +7,7 @@ import {
   getSessionToken,
   NETWORK_ERROR,
 } from './client';
-import { serverDidNotRespond, sessionRejected } from './requestEvents';
+import { reportNoResponse, rejectSession } from './requestEvents';
 
 const sendRequest = async (config, { dispatch, extra, getState, signal, type }) => {
   // Events keep a query's result current, so the socket must be open before the query is sent.
@@ -25,9 +25,9 @@ const sendRequest = async (config, { dispatch, extra, getState, signal, type }) 
 
   const { error } = result;
   const isCurrentTokenInvalid = error?.status === 401 && token && token === getSessionToken();
-  if (isCurrentTokenInvalid || error?.code === 'account_banned') dispatch(sessionRejected(error));
+  if (isCurrentTokenInvalid || error?.code === 'account_banned') dispatch(rejectSession(error));
   if (error === NETWORK_ERROR || error?.code === 'service_unavailable') {
-    dispatch(serverDidNotRespond());
+    dispatch(reportNoResponse());
   }
   return result;
 };

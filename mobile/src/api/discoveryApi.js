@@ -11,7 +11,7 @@ export const discoveryApi = baseApi.injectEndpoints({
         dispatch(patchAccount((account) => ({ ...account, preferences: data })));
         // No card from the previous preferences can be swiped while the new feed loads.
         dispatch(baseApi.util.updateQueryData('getFeed', undefined, () => EMPTY_FEED));
-        dispatch(invalidateTags(['Feed']));
+        dispatch(invalidateTags(['Feed', 'Picks']));
       }),
     }),
     // The first page of a refetched feed starts at the first profile that is not yet swiped.

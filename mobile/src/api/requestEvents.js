@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 /** A request or the socket got no response. */
-export const serverDidNotRespond = createAction('request/serverDidNotRespond');
+export const reportNoResponse = createAction('request/reportNoResponse');
 
 /** The server rejected the current token or reported a ban. The payload is the error. */
-export const sessionRejected = createAction('request/sessionRejected');
+export const rejectSession = createAction('request/rejectSession');

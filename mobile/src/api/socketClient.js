@@ -47,6 +47,8 @@ export const createSocketClient = (apiUrl) => {
 
     disconnect: () => {
       socket.disconnect();
+      // The outbox does the resending, and the next connection can belong to another account.
+      socket.sendBuffer = [];
       clearTimeout(reconnectTimeoutId);
     },
 

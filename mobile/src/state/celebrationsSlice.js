@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { conversationEnded } from './conversations/conversationsSlice';
+import { endConversation } from './conversations/conversationsSlice';
 
 /** New matches for which the Match screen has not been shown yet. */
 export const celebrationsSlice = createSlice({
@@ -8,7 +8,7 @@ export const celebrationsSlice = createSlice({
   initialState: { matches: [], knownMatchIds: [] },
   reducers: {
     // The member who likes back receives the match twice: as the response and as an event.
-    matchCreated: (state, { payload: match }) => {
+    queueCelebration: (state, { payload: match }) => {
       if (state.knownMatchIds.includes(match.id)) return;
       state.knownMatchIds.push(match.id);
       state.matches.push(match);
@@ -18,12 +18,12 @@ export const celebrationsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(conversationEnded, celebrationsSlice.caseReducers.dismissCelebration);
+    builder.addCase(endConversation, celebrationsSlice.caseReducers.dismissCelebration);
   },
   selectors: {
     selectMatchToCelebrate: (state) => state.matches[0],
   },
 });
 
-export const { dismissCelebration, matchCreated } = celebrationsSlice.actions;
+export const { dismissCelebration, queueCelebration } = celebrationsSlice.actions;
 export const { selectMatchToCelebrate } = celebrationsSlice.selectors;

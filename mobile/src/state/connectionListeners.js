@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-import { serverDidNotRespond } from '../api/requestEvents';
-import { appActivityChanged, reachabilityChanged, selectIsOffline } from './connectionSlice';
+import { reportNoResponse } from '../api/requestEvents';
+import { setAppActive, setServerReachable, selectIsOffline } from './connectionSlice';
 import { hasChanged } from './listenerPredicates';
 import { selectIsSignedIn } from './sessionSlice';
 
@@ -18,7 +18,11 @@ export const addConnectionListeners = (startListening, dispatch, apiUrl) => {
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: async (response) => {
+      // Android also reports its own verdict, and netinfo emits no event to correct a wrong one.
+      dispatch(setServerReachable(response.ok));
+      return response.ok;
+    },
     reachabilityRequestTimeout: HEALTH_CHECK_TIMEOUT_MS,
     reachabilityShortTimeout: OFFLINE_CHECK_INTERVAL_MS,
     reachabilityShouldRun: () => isHealthCheckEnabled,
@@ -28,17 +32,17 @@ export const addConnectionListeners = (startListening, dispatch, apiUrl) => {
     if (isConnected === false) isHealthCheckEnabled = true;
     // `isInternetReachable` is null while a check is in flight.
     if (isHealthCheckEnabled && typeof isInternetReachable === 'boolean') {
-      dispatch(reachabilityChanged(isInternetReachable));
+      dispatch(setServerReachable(isInternetReachable));
     }
   });
 
   AppState.addEventListener('change', (appState) => {
     // iOS reports "inactive" under system dialogs, while the app stays visible and connected.
-    if (appState !== 'inactive') dispatch(appActivityChanged(appState === 'active'));
+    if (appState !== 'inactive') dispatch(setAppActive(appState === 'active'));
   });
 
   startListening({
-    actionCreator: serverDidNotRespond,
+    actionCreator: reportNoResponse,
     effect: (action, { getState }) => {
       isHealthCheckEnabled = true;
       if (!selectIsOffline(getState())) NetInfo.refresh();

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { signedIn } from './sessionSlice';
+import { markSignedIn } from './sessionSlice';
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -12,25 +12,25 @@ export const connectionSlice = createSlice({
     wasInterrupted: false,
   },
   reducers: {
-    appActivityChanged: (state, { payload: isAppActive }) => {
+    setAppActive: (state, { payload: isAppActive }) => {
       state.isAppActive = isAppActive;
     },
-    reachabilityChanged: (state, { payload: isReachable }) => {
+    setServerReachable: (state, { payload: isReachable }) => {
       state.isOffline = !isReachable;
     },
-    socketConnected: (state) => {
+    markSocketConnected: (state) => {
       state.isSocketConnected = true;
     },
-    socketDisconnected: (state) => {
+    markSocketDisconnected: (state) => {
       state.isSocketConnected = false;
       state.wasInterrupted = true;
     },
-    socketAttemptFailed: (state) => {
+    markSocketInterrupted: (state) => {
       state.wasInterrupted = true;
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(signedIn, (state) => {
+    builder.addCase(markSignedIn, (state) => {
       state.wasInterrupted = false;
     });
   },
@@ -43,11 +43,11 @@ export const connectionSlice = createSlice({
 });
 
 export const {
-  appActivityChanged,
-  reachabilityChanged,
-  socketAttemptFailed,
-  socketConnected,
-  socketDisconnected,
+  setAppActive,
+  setServerReachable,
+  markSocketInterrupted,
+  markSocketConnected,
+  markSocketDisconnected,
 } = connectionSlice.actions;
 export const { selectIsAppActive, selectIsOffline, selectIsReconnected, selectIsSocketConnected } =
   connectionSlice.selectors;

@@ -10,16 +10,16 @@ export const excludedProfilesSlice = createSlice({
   name: 'excludedProfiles',
   initialState: { userIds: [] },
   reducers: {
-    profileExcluded: (state, { payload: userId }) => {
+    excludeProfile: (state, { payload: userId }) => {
       state.userIds.push(userId);
     },
-    profileRestored: (state, { payload: userId }) => {
+    restoreProfile: (state, { payload: userId }) => {
       state.userIds = state.userIds.filter((id) => id !== userId);
     },
   },
 });
 
-export const { profileExcluded, profileRestored } = excludedProfilesSlice.actions;
+export const { excludeProfile, restoreProfile } = excludedProfilesSlice.actions;
 
 /** A queued swipe excludes its profile too, so the card returns if the server refuses it. */
 export const selectExcludedUserIds = createSelector(

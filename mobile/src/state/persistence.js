@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTransform, persistReducer } from 'redux-persist';
 
-import { signedOut } from './sessionSlice';
+import { markSignedOut } from './sessionSlice';
 
 /**
  * Stores a slice under its own key, so that a large cache is not rewritten for each keystroke and
@@ -34,4 +34,4 @@ export const persistAccountSlice = ({ reducerPath, reducer }, options) =>
   persistDeviceSlice({ reducerPath, reducer: resetOnSignOut(reducer) }, options);
 
 export const resetOnSignOut = (reducer) => (state, action) =>
-  reducer(signedOut.match(action) ? undefined : state, action);
+  reducer(markSignedOut.match(action) ? undefined : state, action);

@@ -13,7 +13,7 @@ import { flattenPages } from '../api/baseApi';
 import { conversationsApi } from '../api/conversationsApi';
 import { discoveryApi } from '../api/discoveryApi';
 import { selectMessages } from './conversations/conversationsSlice';
-import { draftChanged, selectDraft } from './conversations/draftsSlice';
+import { setDraft, selectDraft } from './conversations/draftsSlice';
 import { selectIsProfileExcluded } from './excludedProfilesSlice';
 import { queueMessage, queuePass, selectUnsentMessages } from './outbox';
 import { selectSessionStatus } from './sessionSlice';
@@ -138,7 +138,7 @@ test('only the 20 most recent conversations are stored', async () => {
 });
 
 test('a draft survives a restart', async () => {
-  store.dispatch(draftChanged({ conversationId: CONVERSATION_ID, text: 'I was thinking' }));
+  store.dispatch(setDraft({ conversationId: CONVERSATION_ID, text: 'I was thinking' }));
 
   await restartOffline();
 

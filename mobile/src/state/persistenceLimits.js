@@ -4,6 +4,7 @@ const MAX_PAGE_COUNT = 2;
 const MAX_CONVERSATION_COUNT = 20;
 const MAX_MESSAGE_COUNT = 30;
 const MAX_EXCLUDED_USER_COUNT = 500;
+const MAX_TRANSLATION_COUNT = 200;
 
 const keepFirstPages = ({ pages, pageParams }) => ({
   pages: pages.slice(0, MAX_PAGE_COUNT),
@@ -50,6 +51,10 @@ export const trimConversations = (conversationsById) =>
 
 export const trimExcludedUserIds = (userIds) => userIds.slice(-MAX_EXCLUDED_USER_COUNT);
 
-/** The slice bounds the count. Any status but done can change while the app is closed. */
+/** Any status but done can change while the app is closed. */
 export const trimTranslations = (resultsByKey) =>
-  Object.fromEntries(Object.entries(resultsByKey).filter(([, { status }]) => status === 'done'));
+  Object.fromEntries(
+    Object.entries(resultsByKey)
+      .filter(([, { status }]) => status === 'done')
+      .slice(-MAX_TRANSLATION_COUNT),
+  );

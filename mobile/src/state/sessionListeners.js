@@ -1,11 +1,11 @@
 import { accountApi } from '../api/accountApi';
-import { sessionRejected } from '../api/requestEvents';
+import { rejectSession } from '../api/requestEvents';
 import { selectIsSignedIn } from './sessionSlice';
 import { clearSession, refreshAgedToken } from './sessionThunks';
 
 export const addSessionListeners = (startListening) => {
   startListening({
-    actionCreator: sessionRejected,
+    actionCreator: rejectSession,
     effect: (action, { dispatch, getState }) => {
       if (selectIsSignedIn(getState())) dispatch(clearSession());
     },

@@ -1,22 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { sessionRejected } from '../api/requestEvents';
+import { rejectSession } from '../api/requestEvents';
 
 export const sessionSlice = createSlice({
   name: 'session',
   // `accountId` is persisted, and names the owner of all other persisted state.
   initialState: { status: 'restoring', accountId: null, banNotice: null },
   reducers: {
-    signedIn: (state, { payload: accountId }) => ({
+    markSignedIn: (state, { payload: accountId }) => ({
       status: 'signedIn',
       accountId,
       banNotice: null,
     }),
-    signedOut: (state) => ({ ...state, status: 'signedOut', accountId: null }),
+    markSignedOut: (state) => ({ ...state, status: 'signedOut', accountId: null }),
     dismissBanNotice: (state) => ({ ...state, banNotice: null }),
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionRejected, (state, { payload: { code, banReason, supportEmail } }) => {
+    builder.addCase(rejectSession, (state, { payload: { code, banReason, supportEmail } }) => {
       if (code === 'account_banned') state.banNotice = { banReason, supportEmail };
     });
   },
@@ -28,6 +28,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { dismissBanNotice, signedIn, signedOut } = sessionSlice.actions;
+export const { dismissBanNotice, markSignedIn, markSignedOut } = sessionSlice.actions;
 export const { selectAccountId, selectBanNotice, selectIsSignedIn, selectSessionStatus } =
   sessionSlice.selectors;

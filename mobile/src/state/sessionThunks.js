@@ -4,8 +4,8 @@ import { accountApi } from '../api/accountApi';
 import { authApi } from '../api/authApi';
 import { baseApi } from '../api/baseApi';
 import { getSessionToken, setSessionToken } from '../api/client';
-import { socketAttemptFailed } from './connectionSlice';
-import { selectAccountId, signedIn, signedOut } from './sessionSlice';
+import { markSocketInterrupted } from './connectionSlice';
+import { selectAccountId, markSignedIn, markSignedOut } from './sessionSlice';
 
 const TOKEN_REFRESH_AGE_MS = 3 * 24 * 60 * 60 * 1000;
 
@@ -14,7 +14,7 @@ const eraseAccountState =
   (dispatch, getState, { flushState, socket }) => {
     setSessionToken(null);
     socket.disconnect();
-    dispatch(signedOut());
+    dispatch(markSignedOut());
     dispatch(baseApi.util.resetApiState());
     return flushState();
   };
@@ -28,9 +28,9 @@ const activateToken =
 
     setSessionToken(token);
     socket.startFirstAttempt().then((isConnected) => {
-      if (!isConnected) dispatch(socketAttemptFailed());
+      if (!isConnected) dispatch(markSocketInterrupted());
     });
-    dispatch(signedIn(accountId));
+    dispatch(markSignedIn(accountId));
     // This subscription keeps the account cached and current until sign-out.
     dispatch(accountApi.endpoints.getAccount.initiate());
   };

@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { conversationsApi } from '../api/conversationsApi';
-import { socketDisconnected } from './connectionSlice';
+import { markSocketDisconnected } from './connectionSlice';
 
-const MAX_RESULT_COUNT = 200;
+const MAX_RESULT_COUNT = 2000;
 
 /** @param {import('../api/generated/schema').TranslatedText} text */
 export const getTranslationKey = (text) => `${text.targetLanguage}:${text.sourceHash}`;
@@ -18,7 +18,7 @@ export const translationsSlice = createSlice({
   name: 'translations',
   initialState: { resultsByKey: {} },
   reducers: {
-    translationsReceived: ({ resultsByKey }, { payload: results }) => {
+    storeTranslations: ({ resultsByKey }, { payload: results }) => {
       for (const result of results) {
         const key = getTranslationKey(result);
         if (resultsByKey[key]?.status !== 'done') resultsByKey[key] = result;
@@ -29,7 +29,7 @@ export const translationsSlice = createSlice({
   },
   extraReducers: (builder) => {
     // Without events these results cannot advance, and they would mask the refetched status.
-    builder.addCase(socketDisconnected, ({ resultsByKey }) => {
+    builder.addCase(markSocketDisconnected, ({ resultsByKey }) => {
       for (const [key, result] of Object.entries(resultsByKey)) {
         if (result.status === 'pending') delete resultsByKey[key];
       }
@@ -41,15 +41,15 @@ export const translationsSlice = createSlice({
   },
 });
 
-export const { translationsReceived } = translationsSlice.actions;
+export const { storeTranslations } = translationsSlice.actions;
 export const { selectLatestTranslation } = translationsSlice.selectors;
 
 /** Marks a failed `text` as pending until its event arrives. Resolves to `{error}`. */
 export const requestTranslationRetry = (text, subject) => async (dispatch) => {
-  dispatch(translationsReceived([{ ...text, status: 'pending' }]));
+  dispatch(storeTranslations([{ ...text, status: 'pending' }]));
   const { error } = await dispatch(
     conversationsApi.endpoints.retryTranslation.initiate(subject, { track: false }),
   );
-  if (error) dispatch(translationsReceived([text]));
+  if (error) dispatch(storeTranslations([text]));
   return { error };
 };

@@ -4,7 +4,7 @@ import { invalidateTags } from '../api/baseApi';
 import { conversationsApi } from '../api/conversationsApi';
 import { safetyApi } from '../api/safetyApi';
 import { removeMatch, selectMatches } from './conversations/matchesCache';
-import { profileExcluded, profileRestored } from './excludedProfilesSlice';
+import { excludeProfile, restoreProfile } from './excludedProfilesSlice';
 
 const { createBlock, createReport, deleteBlock } = safetyApi.endpoints;
 const { deleteMatch } = conversationsApi.endpoints;
@@ -17,7 +17,7 @@ export const addVisibilityListeners = (startListening) => {
       const { blockedId, reportedId } = meta.arg.originalArgs;
       const userId = blockedId ?? reportedId;
       const match = selectMatches(getState()).find(({ profile }) => profile.userId === userId);
-      dispatch(profileExcluded(userId));
+      dispatch(excludeProfile(userId));
       dispatch(match ? removeMatch(match.id) : invalidateTags(['EndedMatches', 'Matches']));
       dispatch(invalidateTags(['Likes']));
     },
@@ -25,7 +25,7 @@ export const addVisibilityListeners = (startListening) => {
 
   startListening({
     matcher: deleteBlock.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => dispatch(profileRestored(meta.arg.originalArgs.userId)),
+    effect: ({ meta }, { dispatch }) => dispatch(restoreProfile(meta.arg.originalArgs.userId)),
   });
 
   startListening({

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ACCOUNT_ID, buildCall, CONVERSATION_ID } from '../../../testing/chatFactories';
 import { buildAccount } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
-import { pressButton, renderChat } from '../../../testing/renderChat';
+import { pressAndWait, renderChat } from '../../../testing/renderChat';
 import { serveConversation } from '../../../testing/serveConversation';
 
 const PROPOSAL_ROUTE = `POST /conversations/${CONVERSATION_ID}/calls`;
@@ -20,7 +20,7 @@ const storeCallMessage = (overrides) => {
 
 const chooseCustomTime = async (pickerDate) => {
   await renderChat({ services: { DateTimeField } });
-  await pressButton('Plan a call date');
+  await pressAndWait('Plan a call date');
   fireEvent.press(screen.getByText('Another time'));
   fireEvent(screen.getByLabelText('Date'), 'change', pickerDate);
 };
@@ -40,7 +40,7 @@ beforeEach(() => {
 test('a proposal past a daylight-saving change uses the offsets of its own date', async () => {
   await chooseCustomTime(new Date(2027, 2, 29, 12, 0));
 
-  await pressButton('Send invitation');
+  await pressAndWait('Send invitation');
 
   expect(getProposedStart()).toBe('2027-03-29T10:00:00.000Z');
   expect(screen.getByTestId('call-card')).toHaveTextContent(/You · Mon12:00.*Yuki · Mon(19|7):00/);
@@ -56,10 +56,10 @@ test('a card shows the weekday of each member across midnight', async () => {
 
 test('the selected suggestion is proposed', async () => {
   await renderChat();
-  await pressButton('Plan a call date');
+  await pressAndWait('Plan a call date');
 
   fireEvent.press(screen.getAllByRole('radio', { name: /You · Sat/ })[0]);
-  await pressButton('Send invitation');
+  await pressAndWait('Send invitation');
 
   expect(getProposedStart()).toMatch(/^2027-03-27T/);
 });
@@ -75,7 +75,7 @@ test('without overlapping hours the sheet explains why it has no suggestions', a
   const activeHours = { startMinute: 17 * 60, endMinute: 23 * 60 };
   await renderChat({ account: buildAccount({ activeHours }) });
 
-  await pressButton('Plan a call date');
+  await pressAndWait('Plan a call date');
 
   expect(screen.getByText(/don’t overlap/)).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('accepting an invitation leaves one card in its new state', async () => {
   storeCallMessage();
   await renderChat();
 
-  await pressButton('Accept');
+  await pressAndWait('Accept');
 
   expect(screen.getByTestId('call-card')).toHaveTextContent(/Accepted/);
 });

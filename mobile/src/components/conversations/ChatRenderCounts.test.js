@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CONVERSATION_ID } from '../../../testing/chatFactories';
 import { advanceTime } from '../../../testing/device';
-import { pressButton, renderChat } from '../../../testing/renderChat';
+import { pressAndWait, renderChat } from '../../../testing/renderChat';
 import { serveConversation } from '../../../testing/serveConversation';
-import { messagesReceived } from '../../state/conversations/conversationsSlice';
+import { addMessages } from '../../state/conversations/conversationsSlice';
 import Bubble from './components/Bubble';
 
 jest.mock('./components/Bubble', () => jest.fn(jest.requireActual('./components/Bubble').default));
@@ -42,7 +42,7 @@ test('a sent message renders only its own bubble and the previous one', async ()
   await openChat(10);
 
   fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
-  await pressButton('Send');
+  await pressAndWait('Send');
 
   expect(getRenderedTexts()).toEqual(['Hello', 'Translation 10']);
 });
@@ -51,9 +51,7 @@ test('a chat of 5,000 messages mounts only the newest bubbles', async () => {
   const { server, store } = await openChat(5000);
 
   const { messages } = server;
-  await act(async () =>
-    store.dispatch(messagesReceived({ conversationId: CONVERSATION_ID, messages })),
-  );
+  await act(async () => store.dispatch(addMessages({ conversationId: CONVERSATION_ID, messages })));
 
   expect(screen.getByText('Translation 5000')).toBeOnTheScreen();
   expect(screen.getAllByText(/^Translation \d+$/).length).toBeLessThan(50);

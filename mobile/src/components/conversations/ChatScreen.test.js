@@ -7,7 +7,7 @@ import { advanceTime, setNetworkConnected } from '../../../testing/device';
 import { buildAccount, buildTranslatedText } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
 import { fakeSocket } from '../../../testing/fakeSocket';
-import { pressButton, renderChat } from '../../../testing/renderChat';
+import { pressAndWait, renderChat } from '../../../testing/renderChat';
 import { MESSAGES_ROUTE, serveConversation } from '../../../testing/serveConversation';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -17,7 +17,7 @@ let server;
 const typeText = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 const sendText = (text) => {
   typeText(text);
-  return pressButton('Send');
+  return pressAndWait('Send');
 };
 
 beforeEach(() => {
@@ -61,7 +61,7 @@ test('Retry sends a failed message', async () => {
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
 
   fakeSocket.acknowledge = server.acknowledgeMessage;
-  await pressButton('Retry');
+  await pressAndWait('Retry');
 
   expect(screen.getByText(/^Sent /)).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test('a message of 2000 emoji is sent', async () => {
 
 test('a message is sent in the chosen writing language', async () => {
   await renderChat();
-  await pressButton('Language you write in');
+  await pressAndWait('Language you write in');
   fireEvent.press(screen.getByText('Deutsch'));
   await advanceTime(300);
 
@@ -101,7 +101,7 @@ test('a long press copies the shown text', async () => {
   await renderChat();
 
   fireEvent(screen.getByText('Translation 1'), 'longPress');
-  await pressButton('Copy');
+  await pressAndWait('Copy');
 
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('Translation 1');
 });
@@ -116,7 +116,7 @@ test('the translation check shows the back-translation', async () => {
   });
 
   fireEvent(screen.getByText('Break a leg'), 'longPress');
-  await pressButton('Check translation');
+  await pressAndWait('Check translation');
 
   expect(await screen.findByText('Fracture your leg')).toBeOnTheScreen();
 });
@@ -138,7 +138,7 @@ test('the scam warning opens the report sheet', async () => {
   server.storeMessage({ scamWarning: true });
   await renderChat();
 
-  await pressButton('Report');
+  await pressAndWait('Report');
 
   expect(screen.getByText('Report Yuki')).toBeOnTheScreen();
 });
@@ -156,11 +156,11 @@ test('the asleep hint appears when the active hours of the other member end', as
 test('Unmatch asks first, then returns to Matches', async () => {
   fakeServer.respond(`DELETE /matches/${CONVERSATION_ID}`, null);
   const { getCurrentRoute } = await renderChat();
-  await pressButton('More options');
-  await pressButton('Unmatch');
+  await pressAndWait('More options');
+  await pressAndWait('Unmatch');
   expect(fakeServer.getRequests(`DELETE /matches/${CONVERSATION_ID}`)).toEqual([]);
 
-  await pressButton('Unmatch');
+  await pressAndWait('Unmatch');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Matches' } });
 });

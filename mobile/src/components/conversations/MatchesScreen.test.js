@@ -11,7 +11,7 @@ import { advanceTime } from '../../../testing/device';
 import { buildPublicProfile } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
 import { fakeSocket } from '../../../testing/fakeSocket';
-import { pressButton } from '../../../testing/renderChat';
+import { pressAndWait } from '../../../testing/renderChat';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import MatchesScreen from './MatchesScreen';
 
@@ -60,7 +60,7 @@ test('a new match appears live and opens its chat', async () => {
   const { getCurrentRoute } = await renderMatches();
 
   await emitEvent('match:new', buildMatch({ id: 'match-new' }));
-  await pressButton('Yuki');
+  await pressAndWait('Yuki');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'Chat',
@@ -123,7 +123,7 @@ test('the empty state leads to the feed', async () => {
   serveMatches([]);
   const { getCurrentRoute } = await renderMatches();
 
-  await pressButton('Start browsing');
+  await pressAndWait('Start browsing');
 
   expect(getCurrentRoute().name).toBe('Feed');
 });
@@ -132,7 +132,7 @@ test('Retry reloads the list after an error', async () => {
   await renderMatches();
   serveMatches([buildConversation('Yuki')]);
 
-  await pressButton('Retry');
+  await pressAndWait('Retry');
 
   expect(screen.getByText('Yuki')).toBeOnTheScreen();
 });

@@ -18,10 +18,8 @@ import useTranslatedText from './hooks/useTranslatedText';
 const TranslatedText = ({ value, subject, isToggleVisible = true, numberOfLines, textStyle }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { text, status, isOriginalShown, toggleOriginal, retryTranslation } = useTranslatedText(
-    value,
-    subject,
-  );
+  const { text, language, status, isOriginalShown, toggleOriginal, retryTranslation } =
+    useTranslatedText(value, subject);
 
   const getDoneLabel = () => {
     if (isOriginalShown) return t('translation.showTranslation');
@@ -38,7 +36,12 @@ const TranslatedText = ({ value, subject, isToggleVisible = true, numberOfLines,
 
   return (
     <View style={styles.container}>
-      <AppText isUserContent numberOfLines={numberOfLines} style={textStyle}>
+      <AppText
+        isUserContent
+        accessibilityLanguage={language}
+        numberOfLines={numberOfLines}
+        style={textStyle}
+      >
         {text}
       </AppText>
       {handleTagPress ? (

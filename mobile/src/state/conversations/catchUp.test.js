@@ -6,7 +6,7 @@ import { fakeSocket } from '../../../testing/fakeSocket';
 import { createTestStore } from '../../../testing/renderWithProviders';
 import { MESSAGES_ROUTE, serveConversation } from '../../../testing/serveConversation';
 import { accountApi } from '../../api/accountApi';
-import { conversationFocused, selectMessages } from './conversationsSlice';
+import { focusConversation, selectMessages } from './conversationsSlice';
 import { loadOlderMessages } from './conversationThunks';
 
 const PENDING_TEXT = { status: 'pending', translatedText: null };
@@ -22,7 +22,7 @@ const buildRange = (first, last) =>
 const openChat = async (messageCount) => {
   server = serveConversation(messageCount);
   ({ store } = await createTestStore());
-  store.dispatch(conversationFocused(CONVERSATION_ID));
+  store.dispatch(focusConversation(CONVERSATION_ID));
   await advanceTime();
 };
 

@@ -1,13 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { conversationsApi } from '../../api/conversationsApi';
-import { appActivityChanged, selectIsAppActive } from '../connectionSlice';
+import { setAppActive, selectIsAppActive } from '../connectionSlice';
 import { queueReadReceipt } from '../outbox/outboxActions';
 import { selectAccountId } from '../sessionSlice';
 import {
-  conversationFocused,
-  conversationRead,
-  messagesReceived,
+  focusConversation,
+  setReadSequence,
+  addMessages,
   selectConversation,
   selectOpenConversationId,
 } from './conversationsSlice';
@@ -30,19 +30,19 @@ const markOpenConversationRead = (action, { dispatch, getState }) => {
   if (!lastIncomingMessage || lastIncomingMessage.sequence <= readSequence) return;
 
   const receipt = { conversationId, sequence: lastIncomingMessage.sequence };
-  dispatch(conversationRead(receipt));
+  dispatch(setReadSequence(receipt));
   dispatch(clearUnreadCount(receipt));
   dispatch(queueReadReceipt(receipt));
 };
 
 export const addConversationListeners = (startListening) => {
   startListening({
-    actionCreator: conversationFocused,
+    actionCreator: focusConversation,
     effect: ({ payload }, { dispatch }) => dispatch(catchUpConversation(payload)),
   });
 
   startListening({
-    matcher: isAnyOf(appActivityChanged, conversationFocused, messagesReceived),
+    matcher: isAnyOf(setAppActive, focusConversation, addMessages),
     effect: markOpenConversationRead,
   });
 

@@ -3,9 +3,9 @@ import { conversationsApi } from '../../api/conversationsApi';
 import { selectLatestTranslation } from '../translationsSlice';
 import {
   MESSAGE_PAGE_SIZE,
-  messagesReceived,
-  requestSettled,
-  requestStarted,
+  addMessages,
+  finishRequest,
+  startRequest,
   selectConversation,
   selectMessages,
 } from './conversationsSlice';
@@ -17,7 +17,7 @@ const storeMessages = (conversationId, receivedMessages) => (dispatch, getState)
     ...message,
     text: selectLatestTranslation(getState(), message.text),
   }));
-  dispatch(messagesReceived({ conversationId, messages }));
+  dispatch(addMessages({ conversationId, messages }));
 };
 
 /** Stores one page and resolves to its `nextCursor`. Rejects with the API error. */
@@ -39,12 +39,12 @@ const loadPagesAfter = (conversationId, sequence) => async (dispatch) => {
 
 /** Dispatches `loadThunk`, and records its progress in the conversation under `requestName`. */
 const trackRequest = (conversationId, requestName, loadThunk) => async (dispatch) => {
-  dispatch(requestStarted({ conversationId, requestName }));
+  dispatch(startRequest({ conversationId, requestName }));
   try {
     await dispatch(loadThunk);
-    dispatch(requestSettled({ conversationId, requestName }));
+    dispatch(finishRequest({ conversationId, requestName }));
   } catch (error) {
-    dispatch(requestSettled({ conversationId, requestName, error }));
+    dispatch(finishRequest({ conversationId, requestName, error }));
     if (error.code === 'not_found') dispatch(removeMatch(conversationId));
   }
 };

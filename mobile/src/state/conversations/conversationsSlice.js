@@ -1,6 +1,6 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 
-import { getTranslationKey, isTranslationFinal, translationsReceived } from '../translationsSlice';
+import { getTranslationKey, isTranslationFinal, storeTranslations } from '../translationsSlice';
 import { mergeMessages } from './messageSequence';
 
 export const MESSAGE_PAGE_SIZE = 50;
@@ -25,42 +25,42 @@ export const conversationsSlice = createSlice({
   name: 'conversations',
   initialState: { byId: {}, openConversationId: null },
   reducers: {
-    conversationFocused: (state, { payload: conversationId }) => {
+    focusConversation: (state, { payload: conversationId }) => {
       state.openConversationId = conversationId;
     },
-    conversationBlurred: (state, { payload: conversationId }) => {
+    blurConversation: (state, { payload: conversationId }) => {
       if (state.openConversationId === conversationId) state.openConversationId = null;
     },
     // A match that a suspension has hidden can return, so each visit asks the server again.
-    conversationMounted: (state, { payload: conversationId }) => {
+    mountConversation: (state, { payload: conversationId }) => {
       updateConversation(state, conversationId, { isEnded: false });
     },
-    conversationUnmounted: (state, { payload: conversationId }) => {
+    unmountConversation: (state, { payload: conversationId }) => {
       const messages = getMessages(state, conversationId);
       if (messages.length <= MESSAGE_PAGE_SIZE) return;
       updateConversation(state, conversationId, { messages: messages.slice(-MESSAGE_PAGE_SIZE) });
     },
-    conversationEnded: (state, { payload: conversationId }) => {
+    endConversation: (state, { payload: conversationId }) => {
       state.byId[conversationId] = { ...EMPTY_CONVERSATION, isEnded: true };
     },
-    conversationRead: (state, { payload: { conversationId, sequence } }) => {
+    setReadSequence: (state, { payload: { conversationId, sequence } }) => {
       updateConversation(state, conversationId, { readSequence: sequence });
     },
-    messagesReceived: (state, { payload: { conversationId, messages } }) => {
+    addMessages: (state, { payload: { conversationId, messages } }) => {
       updateConversation(state, conversationId, {
         messages: mergeMessages(getMessages(state, conversationId), messages),
       });
     },
-    requestStarted: (state, { payload: { conversationId, requestName } }) => {
+    startRequest: (state, { payload: { conversationId, requestName } }) => {
       updateConversation(state, conversationId, { [requestName]: { isLoading: true } });
     },
-    requestSettled: (state, { payload: { conversationId, requestName, error } }) => {
+    finishRequest: (state, { payload: { conversationId, requestName, error } }) => {
       if (!state.byId[conversationId]) return;
       updateConversation(state, conversationId, { [requestName]: { isLoading: false, error } });
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(translationsReceived, (state, { payload: results }) => {
+    builder.addCase(storeTranslations, (state, { payload: results }) => {
       const doneResults = results.filter(isTranslationFinal);
       const resultsByKey = new Map(doneResults.map((text) => [getTranslationKey(text), text]));
       for (const [conversationId, { messages }] of Object.entries(current(state).byId)) {
@@ -80,15 +80,15 @@ export const conversationsSlice = createSlice({
 });
 
 export const {
-  conversationBlurred,
-  conversationMounted,
-  conversationUnmounted,
-  conversationEnded,
-  conversationFocused,
-  conversationRead,
-  messagesReceived,
-  requestSettled,
-  requestStarted,
+  blurConversation,
+  mountConversation,
+  unmountConversation,
+  endConversation,
+  focusConversation,
+  setReadSequence,
+  addMessages,
+  finishRequest,
+  startRequest,
 } = conversationsSlice.actions;
 export const { selectConversation, selectMessages, selectOpenConversationId } =
   conversationsSlice.selectors;

@@ -1,22 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { conversationEnded } from './conversationsSlice';
+import { endConversation } from './conversationsSlice';
 
 /** The unsent text and the chosen writing language of each conversation. */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: { texts: {}, languages: {} },
   reducers: {
-    draftChanged: (state, { payload: { conversationId, text } }) => {
+    setDraft: (state, { payload: { conversationId, text } }) => {
       if (text) state.texts[conversationId] = text;
       else delete state.texts[conversationId];
     },
-    writingLanguageChanged: (state, { payload: { conversationId, language } }) => {
+    setWritingLanguage: (state, { payload: { conversationId, language } }) => {
       state.languages[conversationId] = language;
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(conversationEnded, (state, { payload: conversationId }) => {
+    builder.addCase(endConversation, (state, { payload: conversationId }) => {
       delete state.texts[conversationId];
       delete state.languages[conversationId];
     });
@@ -27,5 +27,5 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftChanged, writingLanguageChanged } = draftsSlice.actions;
+export const { setDraft, setWritingLanguage } = draftsSlice.actions;
 export const { selectDraft, selectWritingLanguage } = draftsSlice.selectors;

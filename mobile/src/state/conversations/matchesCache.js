@@ -4,10 +4,10 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { flattenPages, invalidateTags, patchCachedQuery } from '../../api/baseApi';
 import { conversationsApi } from '../../api/conversationsApi';
-import { matchCreated } from '../celebrationsSlice';
-import { profileExcluded } from '../excludedProfilesSlice';
+import { queueCelebration } from '../celebrationsSlice';
+import { excludeProfile } from '../excludedProfilesSlice';
 import { selectAccountId } from '../sessionSlice';
-import { conversationEnded } from './conversationsSlice';
+import { endConversation } from './conversationsSlice';
 
 const selectMatchesResult = conversationsApi.endpoints.listMatches.select();
 
@@ -45,15 +45,20 @@ const setUnreadCount = (match, [firstPage], unreadCount) => {
 
 /** @param {import('../../api/generated/schema').MatchSummary} match */
 export const receiveMatch = (match) => (dispatch, getState) => {
-  dispatch(matchCreated(match));
+  dispatch(queueCelebration(match));
   if (selectMatch(getState(), match.id)) return;
-  dispatch(profileExcluded(match.profile.userId));
-  dispatch(patchPages(({ pages }) => pages[0].items.unshift(match)));
+  dispatch(excludeProfile(match.profile.userId));
+  dispatch(
+    patchPages(({ pages: [firstPage] }) => {
+      firstPage.items.unshift(match);
+      firstPage.totalUnreadCount += match.unreadCount;
+    }),
+  );
   dispatch(invalidateTags(['Likes']));
 };
 
 export const removeMatch = (matchId) => (dispatch) => {
-  dispatch(conversationEnded(matchId));
+  dispatch(endConversation(matchId));
   dispatch(
     patchMatch(matchId, (match, pages) => {
       setUnreadCount(match, pages, 0);

@@ -1,4 +1,9 @@
-import { ACCOUNT_ID, CONVERSATION_ID, PARTNER_ID } from '../../../testing/chatFactories';
+import {
+  ACCOUNT_ID,
+  buildMatch,
+  CONVERSATION_ID,
+  PARTNER_ID,
+} from '../../../testing/chatFactories';
 import { advanceTime, setAppState, setNetworkConnected } from '../../../testing/device';
 import { fakeServer } from '../../../testing/fakeServer';
 import { fakeSocket } from '../../../testing/fakeSocket';
@@ -6,7 +11,7 @@ import { createTestStore } from '../../../testing/renderWithProviders';
 import { READ_RECEIPT_ROUTE, serveConversation } from '../../../testing/serveConversation';
 import { conversationsApi } from '../../api/conversationsApi';
 import { safetyApi } from '../../api/safetyApi';
-import { conversationBlurred, conversationFocused } from './conversationsSlice';
+import { blurConversation, focusConversation } from './conversationsSlice';
 import { selectMatches } from './matchesCache';
 
 const { deleteMatch, listMatches } = conversationsApi.endpoints;
@@ -33,6 +38,12 @@ test('an incoming message raises the counts without a request', async () => {
   expect(fakeServer.getRequests('GET /matches')).toHaveLength(1);
 });
 
+test('the like comment that opens a new match is unread', () => {
+  fakeSocket.emit('match:new', buildMatch({ id: 'match-2', unreadCount: 1 }));
+
+  expect(getBadgeCount()).toBe(1);
+});
+
 test('a repeated event counts once', () => {
   server.deliverMessage();
   fakeSocket.emit('message:new', server.messages[0]);
@@ -47,7 +58,7 @@ test('an own message from another device is not unread', () => {
 });
 
 test('a message in the open chat stays unread until the app is active', async () => {
-  store.dispatch(conversationFocused(CONVERSATION_ID));
+  store.dispatch(focusConversation(CONVERSATION_ID));
   await setAppState('background');
   server.deliverMessage();
   await advanceTime();
@@ -64,8 +75,8 @@ test('a message in the open chat stays unread until the app is active', async ()
 test('a message that was read offline stays read after reconnecting', async () => {
   server.deliverMessage();
   await setNetworkConnected(false);
-  store.dispatch(conversationFocused(CONVERSATION_ID));
-  store.dispatch(conversationBlurred(CONVERSATION_ID));
+  store.dispatch(focusConversation(CONVERSATION_ID));
+  store.dispatch(blurConversation(CONVERSATION_ID));
 
   await setNetworkConnected(true);
   await advanceTime();

@@ -1,7 +1,7 @@
 export { queueLike, queueMessage, queuePass } from './outboxActions';
 export { selectAllowance, selectRefusedLike, selectUnsentMessages } from './outboxSelectors';
 export {
-  failedEntryDismissed as deleteFailedMessage,
-  failedEntryDismissed as dismissRefusedLike,
-  failedEntryRetried as retryFailedMessage,
+  removeEntry as deleteFailedMessage,
+  removeEntry as dismissRefusedLike,
+  retryFailedEntry as retryFailedMessage,
 } from './outboxSlice';

@@ -2,14 +2,14 @@ import uuid from 'react-native-uuid';
 
 import { selectClockOffset } from '../clockSlice';
 import { selectQueuedSwipes } from './outboxSelectors';
-import { entryQueued } from './outboxSlice';
+import { queueEntry } from './outboxSlice';
 
 const queueSwipe = (kind, profile, fields) => (dispatch, getState) => {
   const toUserId = profile.userId;
   const isQueued = selectQueuedSwipes(getState()).some(({ body }) => body.toUserId === toUserId);
   if (isQueued) return;
   const body = { toUserId, ...fields };
-  dispatch(entryQueued({ id: uuid.v4(), kind, queueKey: 'swipes', body, profile }));
+  dispatch(queueEntry({ id: uuid.v4(), kind, queueKey: 'swipes', body, profile }));
 };
 
 export const queueLike = ({ profile, comment, priority = false }) =>
@@ -22,7 +22,7 @@ export const queueMessage =
   (dispatch, getState) => {
     const id = uuid.v4();
     dispatch(
-      entryQueued({
+      queueEntry({
         id,
         kind: 'message',
         queueKey: `messages:${conversationId}`,
@@ -34,4 +34,4 @@ export const queueMessage =
 
 /** @param {{conversationId: string, sequence: number}} receipt */
 export const queueReadReceipt = (receipt) =>
-  entryQueued({ id: uuid.v4(), kind: 'readReceipt', queueKey: 'readReceipts', body: receipt });
+  queueEntry({ id: uuid.v4(), kind: 'readReceipt', queueKey: 'readReceipts', body: receipt });

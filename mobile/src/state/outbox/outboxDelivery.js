@@ -5,13 +5,13 @@ import { invalidateTags } from '../../api/baseApi';
 import { NETWORK_ERROR } from '../../api/client';
 import { conversationsApi } from '../../api/conversationsApi';
 import { discoveryApi } from '../../api/discoveryApi';
-import { serverDidNotRespond } from '../../api/requestEvents';
-import { conversationRead } from '../conversations/conversationsSlice';
+import { reportNoResponse } from '../../api/requestEvents';
+import { setReadSequence } from '../conversations/conversationsSlice';
 import { receiveLiveMessage } from '../conversations/conversationThunks';
 import { clearUnreadCount, receiveMatch, removeMatch } from '../conversations/matchesCache';
-import { profileExcluded } from '../excludedProfilesSlice';
+import { excludeProfile } from '../excludedProfilesSlice';
 import { subtractLike } from './outboxSelectors';
-import { entryFailed, entryRemoved } from './outboxSlice';
+import { failEntry, removeEntry } from './outboxSlice';
 
 const { createLike, createPass, listLikes } = discoveryApi.endpoints;
 const { markConversationRead } = conversationsApi.endpoints;
@@ -24,7 +24,7 @@ const sendMessage =
   async (dispatch, getState, { socket }) => {
     const { data: message, error } = await socket.sendMessage(body);
     if (message) dispatch(receiveLiveMessage(message));
-    if (error === NETWORK_ERROR) dispatch(serverDidNotRespond());
+    if (error === NETWORK_ERROR) dispatch(reportNoResponse());
     return error;
   };
 
@@ -32,8 +32,8 @@ const sendLike = (body, entryId) => async (dispatch, getState) => {
   const { data, error } = await dispatch(createLike.initiate(body, { track: false }));
   if (error) return error;
 
-  dispatch(profileExcluded(body.toUserId));
-  dispatch(entryRemoved(entryId));
+  dispatch(excludeProfile(body.toUserId));
+  dispatch(removeEntry(entryId));
   dispatch(
     patchAccount((account) => {
       account.allowance = subtractLike(account.allowance, body);
@@ -51,8 +51,8 @@ const sendPass = (body, entryId) => async (dispatch, getState) => {
   const { error } = await dispatch(createPass.initiate(body, { track: false }));
   if (error) return error;
 
-  dispatch(profileExcluded(body.toUserId));
-  dispatch(entryRemoved(entryId));
+  dispatch(excludeProfile(body.toUserId));
+  dispatch(removeEntry(entryId));
   // A blurred like has no sender, so only the server knows whether this pass removed one.
   const likeCount = listLikes.select()(getState()).data?.pages[0].totalCount;
   if (likeCount > 0) dispatch(invalidateTags(['Likes']));
@@ -63,7 +63,7 @@ const sendReadReceipt = (body, entryId) => async (dispatch) => {
   const { error } = await dispatch(markConversationRead.initiate(body, { track: false }));
   if (error) return error;
 
-  dispatch(entryRemoved(entryId));
+  dispatch(removeEntry(entryId));
   // A list that was refetched while the receipt was queued has the previous unread count.
   dispatch(clearUnreadCount(body));
   return undefined;
@@ -76,19 +76,19 @@ const SENDERS = {
   readReceipt: sendReadReceipt,
 };
 
-/** Sends `entry` once. A delivered entry leaves the outbox; otherwise this resolves to the error. */
+/** Sends `entry` once. Resolves to the error, or removes the delivered entry. */
 export const sendEntry = ({ id, kind, body }) => SENDERS[kind](body, id);
 
 /** Takes an entry that was refused, or that has no retry left, out of the queue. */
 export const rejectEntry = (entry, error) => (dispatch) => {
   const { id, kind, body } = entry;
   const needsMemberAction = kind === 'like' || kind === 'message';
-  dispatch(needsMemberAction ? entryFailed({ entry, error }) : entryRemoved(id));
+  dispatch(needsMemberAction ? failEntry({ entry, error }) : removeEntry(id));
 
   // The next visit to the chat then queues a new receipt.
-  if (kind === 'readReceipt') dispatch(conversationRead({ ...body, sequence: 0 }));
+  if (kind === 'readReceipt') dispatch(setReadSequence({ ...body, sequence: 0 }));
   if (ACCOUNT_ERROR_CODES.includes(error.code)) dispatch(invalidateTags(['Account']));
   if (error.code === 'not_found') {
-    dispatch(body.toUserId ? profileExcluded(body.toUserId) : removeMatch(body.conversationId));
+    dispatch(body.toUserId ? excludeProfile(body.toUserId) : removeMatch(body.conversationId));
   }
 };

@@ -1,7 +1,7 @@
 import { selectIsOffline, selectIsSocketConnected } from '../connectionSlice';
 import { selectIsSignedIn } from '../sessionSlice';
 import { rejectEntry, sendEntry } from './outboxDelivery';
-import { attemptFailed, selectQueuedEntries } from './outboxSlice';
+import { countFailedAttempt, selectQueuedEntries } from './outboxSlice';
 
 // Their sum exceeds the health check's timeout, so an outage is detected before an entry fails.
 const RETRY_DELAYS_MS = [2000, 4000, 8000];
@@ -26,7 +26,7 @@ const sendFirstEntry = async (queueKey, { delay, dispatch, extra, getState }) =>
 
   const retryDelayMs = RETRY_DELAYS_MS[entry.failureCount];
   if (retryDelayMs && TRANSIENT_ERROR_CODES.includes(error.code)) {
-    dispatch(attemptFailed(entry.id));
+    dispatch(countFailedAttempt(entry.id));
     await delay(Math.max(retryDelayMs, (error.retryAfterSeconds ?? 0) * 1000));
   } else {
     dispatch(rejectEntry(entry, error));

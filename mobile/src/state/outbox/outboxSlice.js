@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { reachabilityChanged } from '../connectionSlice';
-import { conversationEnded, messagesReceived } from '../conversations/conversationsSlice';
+import { setServerReachable } from '../connectionSlice';
+import { endConversation, addMessages } from '../conversations/conversationsSlice';
 
 const removeEntries = (state, shouldRemove) => {
   for (const listName of ['queuedEntries', 'failedEntries']) {
@@ -11,9 +11,6 @@ const removeEntries = (state, shouldRemove) => {
     }
   }
 };
-
-const removeEntryById = (state, { payload: entryId }) =>
-  removeEntries(state, ({ id }) => id === entryId);
 
 /**
  * Writes that the server has not confirmed yet.
@@ -25,36 +22,35 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: { queuedEntries: [], failedEntries: [] },
   reducers: {
-    entryQueued: (state, { payload: entry }) => {
+    queueEntry: (state, { payload: entry }) => {
       state.queuedEntries.push({ ...entry, failureCount: 0 });
     },
-    entryRemoved: removeEntryById,
-    attemptFailed: (state, { payload: entryId }) => {
+    removeEntry: (state, { payload: entryId }) => removeEntries(state, ({ id }) => id === entryId),
+    countFailedAttempt: (state, { payload: entryId }) => {
       state.queuedEntries.find(({ id }) => id === entryId).failureCount += 1;
     },
-    entryFailed: (state, { payload: { entry, error } }) => {
+    failEntry: (state, { payload: { entry, error } }) => {
       removeEntries(state, ({ id }) => id === entry.id);
       state.failedEntries.push({ ...entry, error });
     },
-    failedEntryRetried: (state, { payload: entryId }) => {
+    retryFailedEntry: (state, { payload: entryId }) => {
       const entry = state.failedEntries.find(({ id }) => id === entryId);
       if (!entry) return;
       removeEntries(state, ({ id }) => id === entryId);
       state.queuedEntries.push({ ...entry, error: undefined, failureCount: 0 });
     },
-    failedEntryDismissed: removeEntryById,
   },
   extraReducers: (builder) => {
     // The attempts that failed before the app detected the outage were also made offline.
-    builder.addCase(reachabilityChanged, (state, { payload: isReachable }) => {
+    builder.addCase(setServerReachable, (state, { payload: isReachable }) => {
       if (isReachable) return;
       for (const entry of state.queuedEntries) entry.failureCount = 0;
     });
     // A message is delivered once the server returns it by any path, even if its ack was lost.
-    builder.addCase(messagesReceived, (state, { payload: { messages } }) => {
+    builder.addCase(addMessages, (state, { payload: { messages } }) => {
       removeEntries(state, (entry) => messages.some(({ id }) => id === entry.id));
     });
-    builder.addCase(conversationEnded, (state, { payload: conversationId }) => {
+    builder.addCase(endConversation, (state, { payload: conversationId }) => {
       removeEntries(state, ({ body }) => body.conversationId === conversationId);
     });
   },
@@ -64,12 +60,6 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const {
-  attemptFailed,
-  entryFailed,
-  entryQueued,
-  entryRemoved,
-  failedEntryDismissed,
-  failedEntryRetried,
-} = outboxSlice.actions;
+export const { countFailedAttempt, failEntry, queueEntry, removeEntry, retryFailedEntry } =
+  outboxSlice.actions;
 export const { selectFailedEntries, selectQueuedEntries } = outboxSlice.selectors;

@@ -5,7 +5,7 @@ import { useStyles } from '../../../theme';
 import AppPressable from '../../layout/AppPressable';
 import AppText from '../../layout/AppText';
 
-/** The shape of a text message. `label` is read by screen readers, and `children` follow the text. */
+/** The shape of a text message. `label` is for screen readers, and `children` follow the text. */
 const Bubble = ({ text, label, isOwn, onLongPress, children, ...pressableProps }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);

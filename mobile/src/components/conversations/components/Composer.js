@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import {
   selectWritingLanguage,
-  writingLanguageChanged,
+  setWritingLanguage,
 } from '../../../state/conversations/draftsSlice';
 import useAccount from '../../../state/hooks/useAccount';
 import useServerNow from '../../../state/hooks/useServerNow';
@@ -38,7 +38,7 @@ const Composer = ({ match, onSend }) => {
   const handleCloseSheet = () => setVisibleSheet(null);
 
   const handleLanguageChange = (selectedLanguage) => {
-    dispatch(writingLanguageChanged({ conversationId, language: selectedLanguage }));
+    dispatch(setWritingLanguage({ conversationId, language: selectedLanguage }));
     handleCloseSheet();
   };
 

@@ -29,7 +29,7 @@ const ConversationRow = ({ match, nextCall, now, onPress }) => {
     <AppPressable onPress={() => onPress(match)} style={styles.row}>
       <Avatar url={profile.photos[0]?.thumbnailUrl} />
       <View style={styles.details}>
-        <View style={styles.line}>
+        <View style={styles.titleLine}>
           <View style={styles.partner}>
             <AppText variant="button" numberOfLines={1} style={styles.name}>
               {profile.name}
@@ -40,7 +40,7 @@ const ConversationRow = ({ match, nextCall, now, onPress }) => {
             {formatRelativeTime(lastMessage.createdAt, now, timeZone)}
           </AppText>
         </View>
-        <View style={styles.line}>
+        <View style={styles.previewLine}>
           <ConversationPreview match={match} style={styles.preview} />
           {unreadCount > 0 && (
             <View role="img" aria-label={t('matches.unread', { total: unreadCount })}>
@@ -79,7 +79,8 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       ...shadows.card,
     },
     details: { flex: 1, gap: 2 },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+    previewLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     partner: {
       flex: 1,
       flexDirection: 'row',

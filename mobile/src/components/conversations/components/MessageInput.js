@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import catalog from '../../../api/generated/catalog.json';
 import { getLanguageName } from '../../../i18n/displayNames';
 import useIsRightToLeft from '../../../i18n/useIsRightToLeft';
-import { draftChanged, selectDraft } from '../../../state/conversations/draftsSlice';
+import { setDraft, selectDraft } from '../../../state/conversations/draftsSlice';
 import { queueMessage } from '../../../state/outbox';
 import { useStyles, useTheme } from '../../../theme';
 import { countCodePoints } from '../../../utils/text';
@@ -33,7 +33,7 @@ const MessageInput = ({ conversationId, language, onLanguagePress, onSend }) => 
   const placeholder = t('chat.placeholder', { language: getLanguageName(language) });
 
   const handleChangeText = (changedText) =>
-    dispatch(draftChanged({ conversationId, text: changedText }));
+    dispatch(setDraft({ conversationId, text: changedText }));
 
   const handleSend = () => {
     dispatch(queueMessage({ conversationId, text, language }));
@@ -56,7 +56,7 @@ const MessageInput = ({ conversationId, language, onLanguagePress, onSend }) => 
       )}
       <View style={styles.field}>
         <View style={styles.fill}>
-          {/* This hidden copy sets the height, so that the input shrinks as soon as it is cleared. */}
+          {/* This hidden copy sets the height, so that a cleared input shrinks at once. */}
           <AppText aria-hidden style={[styles.text, styles.sizer]}>
             {`${draft || placeholder}\u200b`}
           </AppText>
@@ -127,7 +127,7 @@ const createStyles = ({ colors, radii, sizes, spacing, typography }) =>
       backgroundColor: colors.inputBackground,
     },
     text: { ...typography.body, paddingHorizontal: 0, paddingTop: 11, paddingBottom: 11 },
-    sizer: { maxHeight: 132, overflow: 'hidden', opacity: 0 },
+    sizer: { maxHeight: 121, overflow: 'hidden', opacity: 0 },
     input: { color: colors.text, textAlignVertical: 'top', outlineStyle: 'solid', outlineWidth: 0 },
     rightAligned: { textAlign: 'right' },
     button: {

@@ -57,9 +57,6 @@ const TextMessage = ({ message, profile, timeZone, isNewest, onSelect }) => {
           />
         )}
       </Bubble>
-      {message.scamWarning && (
-        <ChatScamWarning matchId={message.conversationId} profile={profile} />
-      )}
       {isNewest && isOwn && (
         <IconCaption icon="checkmark" label={t('chat.sent', { time })} style={styles.sentTime} />
       )}
@@ -67,6 +64,9 @@ const TextMessage = ({ message, profile, timeZone, isNewest, onSelect }) => {
         <AppText aria-hidden variant="caption" color="textMuted" style={styles.receivedTime}>
           {time}
         </AppText>
+      )}
+      {message.scamWarning && (
+        <ChatScamWarning matchId={message.conversationId} profile={profile} />
       )}
     </View>
   );

@@ -36,14 +36,18 @@ const UnsentMessage = ({ entry, onSelect }) => {
         onLongPress={() => onSelect({ text: body.text, createdAt })}
       />
       {error ? (
+        <IconCaption
+          icon="alert-circle"
+          label={error.code === 'network' ? t('chat.notSent') : getErrorMessage(error)}
+          color="danger"
+          isStrong
+          style={styles.reason}
+        />
+      ) : (
+        <IconCaption icon="time-outline" label={t('chat.sending')} />
+      )}
+      {error && (
         <View style={styles.actions}>
-          <IconCaption
-            icon="alert-circle"
-            label={error.code === 'network' ? t('chat.notSent') : getErrorMessage(error)}
-            color="danger"
-            isStrong
-            style={styles.reason}
-          />
           <Button
             label={t('common.delete')}
             variant="text"
@@ -58,8 +62,6 @@ const UnsentMessage = ({ entry, onSelect }) => {
             onPress={() => dispatch(retryFailedMessage(id))}
           />
         </View>
-      ) : (
-        <IconCaption icon="time-outline" label={t('chat.sending')} />
       )}
     </View>
   );
@@ -69,12 +71,6 @@ export default UnsentMessage;
 
 const styles = StyleSheet.create({
   message: { alignItems: 'flex-end', gap: 4 },
-  actions: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  reason: { flexShrink: 1 },
+  reason: { maxWidth: '100%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

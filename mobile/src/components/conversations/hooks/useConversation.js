@@ -4,10 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useGetMatchQuery } from '../../../api/conversationsApi';
 import {
-  conversationBlurred,
-  conversationFocused,
-  conversationMounted,
-  conversationUnmounted,
+  blurConversation,
+  focusConversation,
+  mountConversation,
+  unmountConversation,
   selectConversation,
 } from '../../../state/conversations/conversationsSlice';
 import { selectMatch } from '../../../state/conversations/matchesCache';
@@ -26,14 +26,14 @@ const useConversation = (conversationId) => {
   );
 
   useLayoutEffect(() => {
-    dispatch(conversationMounted(conversationId));
-    return () => dispatch(conversationUnmounted(conversationId));
+    dispatch(mountConversation(conversationId));
+    return () => dispatch(unmountConversation(conversationId));
   }, [conversationId, dispatch]);
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(conversationFocused(conversationId));
-      return () => dispatch(conversationBlurred(conversationId));
+      dispatch(focusConversation(conversationId));
+      return () => dispatch(blurConversation(conversationId));
     }, [conversationId, dispatch]),
   );
 
