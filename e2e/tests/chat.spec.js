@@ -15,10 +15,7 @@ import { expect, test } from '../support/fixtures';
 // A unique text is never in the translation cache.
 const buildUniqueText = (prefix) => `${prefix} ${randomUUID().slice(0, 8)}`;
 
-test('acceptance check 2: a Spanish message is shown in Japanese, with its original', async ({
-  createMember,
-  openApp,
-}) => {
+test('acceptance 2: Chat translation', async ({ createMember, openApp }) => {
   const mateo = await createMember('mateo');
   const yuki = await createMember('yuki');
   await createMatch(mateo, yuki);
@@ -87,12 +84,14 @@ test.describe('in a chat between English and Japanese', () => {
     await expect(page.getByText(`[en] [ja] ${text}`)).toBeVisible();
   });
 
-  test('scrolling back loads the earlier pages of a chat', async () => {
+  test('scrolling back from a live message loads every earlier page', async () => {
     const texts = Array.from({ length: 55 }, (_, index) => `#${index + 1}`);
     await openMatches(page);
     await page.context().setOffline(true);
     await sendMessages(yuki, conversationId, texts);
     await page.context().setOffline(false);
+    await expect(page.getByText('#55')).toBeVisible();
+    await sendMessages(yuki, conversationId, ['#56']);
     await openChat(page, 'Yuki');
 
     await expect(async () => {

@@ -20,9 +20,7 @@ test.beforeEach(async ({ createMember }) => {
   conversationId = await createMatch(mateo, yuki);
 });
 
-test('acceptance check 10: a message sent offline is delivered on reconnect', async ({
-  openApp,
-}) => {
+test('acceptance 10: Offline message', async ({ openApp }) => {
   const page = await openApp(mateo);
   await openChat(page, 'Yuki');
   await page.context().setOffline(true);
