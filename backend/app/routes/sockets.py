@@ -14,7 +14,7 @@ from app.models import User
 from app.routes.error_handlers import build_validation_error, convert_exception
 from app.runtime import Runtime
 from app.schemas.base import Schema
-from app.services.sessions import authenticate_token
+from app.services.sessions import authenticate_session, authenticate_token
 from app.socket_server import get_session_room, get_user_room
 from app.unit_of_work import UnitOfWork, begin_unit_of_work
 
@@ -50,21 +50,22 @@ async def _handle_connect(runtime: Runtime, socket_id: str, _environ: object, au
         raise socketio.exceptions.ConnectionRefusedError(body.message, data) from error
 
     server = runtime.socket_server
-    await server.save_session(socket_id, {"token": token})
-    await server.enter_room(socket_id, get_user_room(authentication.user.id))
-    await server.enter_room(socket_id, get_session_room(authentication.session_id))
+    user_id, session_id = authentication.user.id, authentication.session_id
+    await server.save_session(socket_id, {"user_id": user_id, "session_id": session_id})
+    await server.enter_room(socket_id, get_user_room(user_id))
+    await server.enter_room(socket_id, get_session_room(session_id))
 
 
 async def _handle_event(
     runtime: Runtime, route: SocketRoute[Any], socket_id: str, payload: object = None, *_: object
 ) -> dict[str, Any]:
     assign_request_id()
-    token = (await runtime.socket_server.get_session(socket_id))["token"]
+    session_ids = await runtime.socket_server.get_session(socket_id)
     uow = UnitOfWork(runtime)
     try:
         async with uow:
             # The session can expire, or the member be suspended, while the socket is open.
-            authentication = await authenticate_token(uow, token)
+            authentication = await authenticate_session(uow, **session_ids)
             ack = await route.handler(uow, authentication.user, route.parse_request(payload))
     except Exception as error:  # noqa: BLE001
         ack = route.ack_schema.model_validate({"error": convert_exception(error).body})

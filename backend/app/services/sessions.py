@@ -24,7 +24,10 @@ ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
 
 _SELECT_USER_AND_SESSION = select(
-    User, exists().where(AuthSession.id == bindparam("session_id"))
+    User,
+    exists().where(
+        AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now")
+    ),
 ).where(User.id == bindparam("user_id"))
 
 
@@ -77,8 +80,12 @@ async def create_session(uow: UnitOfWork, user_id: UUID) -> str:
 
 
 async def authenticate_token(uow: UnitOfWork, token: str) -> Authentication:
-    user_id, session_id = _decode_token(uow.settings, token)
-    parameters = {"user_id": user_id, "session_id": session_id}
+    return await authenticate_session(uow, *_decode_token(uow.settings, token))
+
+
+async def authenticate_session(uow: UnitOfWork, user_id: UUID, session_id: UUID) -> Authentication:
+    """Load the user of a session whose token is already verified, in one statement."""
+    parameters = {"user_id": user_id, "session_id": session_id, "now": get_now()}
     row = (await uow.session.execute(_SELECT_USER_AND_SESSION, parameters)).first()
     if row is None:
         raise UnauthorizedError

@@ -87,6 +87,22 @@ async def test_socket_with_a_revoked_token_is_refused(create_member, connect_soc
     assert refusal.value.body["code"] == "unauthorized"
 
 
+@pytest.mark.parametrize(
+    ("elapsed_days", "expected_code"), [(29, "validation_failed"), (31, "unauthorized")]
+)
+async def test_open_socket_is_valid_until_30_days_after_the_last_refresh(
+    create_member, connect_socket, time_machine, elapsed_days, expected_code
+):
+    member = await create_member()
+    time_machine.move_to(get_now() + timedelta(days=20))
+    socket = await connect_socket(member)
+    await member.post("/auth/refresh")
+
+    time_machine.move_to(get_now() + timedelta(days=elapsed_days))
+
+    assert (await socket.call("message:send", {}, timeout=10))["error"]["code"] == expected_code
+
+
 async def test_banned_member_is_told_the_reason_and_the_support_address(
     create_member, begin_uow, settings
 ):
