@@ -31,7 +31,10 @@ def build_validation_error(errors: Sequence[Mapping[str, Any]]) -> ApiError:
         names = [part for part in error["loc"] if isinstance(part, str)]
         if names and names[0] in {"body", "path", "query"}:
             del names[0]
-        fields.setdefault(".".join(names) or "body", error["msg"])
+        cause = error["msg"]
+        if error["type"] == "json_invalid":
+            cause += f" at offset {error['loc'][-1]}: {error['ctx']['error']}"
+        fields.setdefault(".".join(names) or "body", cause)
     message = "; ".join(f"{name}: {cause}" for name, cause in fields.items())
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     return ApiError(status, ErrorCode.VALIDATION_FAILED, message, fields=fields)

@@ -3,6 +3,7 @@
 import base64
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from functools import cache
 from typing import Annotated, Any, TypeVar
 
@@ -15,7 +16,7 @@ DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 MAX_CURSOR_LENGTH = 512
 
-KeyT = TypeVar("KeyT")
+KeyT = TypeVar("KeyT", bound=tuple[object, ...])
 RowT = TypeVar("RowT")
 
 # An integer that fits PostgreSQL's INTEGER.
@@ -39,9 +40,13 @@ def decode_cursor(cursor: str, key_type: type[KeyT]) -> KeyT:
     """Parse `cursor` as the tuple type `key_type`, or refuse it with a 422."""
     adapter: TypeAdapter[KeyT] = _get_type_adapter(key_type)
     try:
-        return adapter.validate_json(base64.urlsafe_b64decode(cursor + "=="))
+        key = adapter.validate_json(base64.urlsafe_b64decode(cursor + "=="))
     except ValueError as error:
         raise InvalidFieldError("cursor", "Not a nextCursor value of this route") from error
+    # In the years 1 and 9999, the driver's conversion of another offset to UTC overflows.
+    if any(isinstance(value, datetime) and value.utcoffset() for value in key):
+        raise InvalidFieldError("cursor", "The cursor's timestamp is not in UTC")
+    return key
 
 
 def split_page(

@@ -2,6 +2,9 @@ from unittest.mock import AsyncMock
 
 import pytest
 
+from app.services.pagination import encode_cursor
+from tests.support.strategies import KNOWN_ID
+
 
 async def test_validation_error_names_each_invalid_field(client):
     response = await client.post("/auth/phone/code", json={"language": "xx"})
@@ -30,7 +33,9 @@ async def test_malformed_json_is_named_as_the_body(client):
     assert (response.status_code, list(response.json()["fields"])) == (422, ["body"])
 
 
-@pytest.mark.parametrize("cursor", ["text", "é", "W10"])
+@pytest.mark.parametrize(
+    "cursor", ["text", "é", encode_cursor(), encode_cursor("9999-12-31T23:59:59-23:59", KNOWN_ID)]
+)
 async def test_malformed_cursor_is_named(create_member, cursor):
     member = await create_member()
 

@@ -14,11 +14,16 @@ from tests.support.openapi import DOCUMENT
 # The test gives one row of each table this id, so that generated requests pass the 404 checks.
 KNOWN_ID = "6f1d2c3b-4a59-4e87-9c10-0123456789ab"
 
+BOUNDARY_TIMESTAMPS = [
+    "0001-01-01T00:00:00+23:59",
+    "9999-12-31T23:59:59-23:59",
+    "2030-01-01T00:00:00",
+    "2030-01-01T00:00:00Z",
+]
 BOUNDARY_VALUES = [
     *(None, True, 0, -1, 2**31, 2**63, 10**99, float("inf"), float("nan"), [], {}),
     *("", " ", "a\0b", "\ud800", "%", "🌷" * 2001, KNOWN_ID),
-    *("0001-01-01", "9999-12-31", "2000-02-29", "2030-01-01T00:00:00", "2030-01-01T00:00:00Z"),
-    *("0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"),
+    *("0001-01-01", "9999-12-31", "2000-02-29", *BOUNDARY_TIMESTAMPS),
 ]
 
 boundary_values = st.sampled_from(BOUNDARY_VALUES)
@@ -27,7 +32,13 @@ json_values = st.recursive(
     lambda children: st.lists(children) | st.dictionaries(st.text(), children),
     max_leaves=5,
 )
-cursors = st.lists(boundary_values, max_size=4).map(
+# A sort key ends with a timestamp and an id.
+sort_keys = st.builds(
+    lambda ranks, timestamp: [*ranks, timestamp, KNOWN_ID],
+    st.lists(st.sampled_from([0, 2**31]), max_size=2),
+    st.sampled_from(BOUNDARY_TIMESTAMPS),
+)
+cursors = (sort_keys | json_values).map(
     lambda key: base64.urlsafe_b64encode(json.dumps(key).encode()).decode()
 )
 _STRINGS_BY_FORMAT = {
