@@ -38,6 +38,13 @@ def _reject_blank(text: str) -> str:
     return text
 
 
+def _normalize_single_line(text: str) -> str:
+    line = " ".join(text.split())
+    if any(unicodedata.category(character) == "Cc" for character in line):
+        raise PydanticCustomError("invalid_character", "Text contains a control character")
+    return line
+
+
 def _remove_duplicates(values: list[ValueT]) -> list[ValueT]:
     return list(dict.fromkeys(values))
 
@@ -73,5 +80,6 @@ TimeZone = Annotated[str, _build_membership_validator(_TIME_ZONES, "IANA time zo
 
 Trimmed = StringConstraints(strip_whitespace=True)
 WithoutNul = AfterValidator(_reject_nul)
+SingleLine = AfterValidator(_normalize_single_line)
 NotBlank = AfterValidator(_reject_blank)
 Unique = AfterValidator(_remove_duplicates)

@@ -12,6 +12,7 @@ from app.schemas.fields import (
     Interest,
     Language,
     NotBlank,
+    SingleLine,
     TimeZone,
     Trimmed,
     Unique,
@@ -37,7 +38,7 @@ class ActiveHours(Schema):
 
 
 class ProfileRequest(Schema):
-    name: Annotated[str, Trimmed, Field(max_length=40), WithoutNul, NotBlank]
+    name: Annotated[str, Trimmed, Field(max_length=40), SingleLine, NotBlank]
     birth_date: date
     gender: Gender
     interested_in: Annotated[list[Gender], Unique, Field(min_length=1)]
