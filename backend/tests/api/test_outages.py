@@ -6,8 +6,8 @@ import socket
 import asyncpg
 import pytest
 
+from dev.local_servers import wait_until
 from tests.support.application import create_client
-from tests.support.servers import wait_until
 
 TERMINATE_OTHER_CONNECTIONS = """
     SELECT count(pg_terminate_backend(pid)) = 0 FROM pg_stat_activity

@@ -9,7 +9,7 @@ import httpx
 import pytest
 
 from app.config import BACKEND_DIRECTORY
-from tests.support.servers import find_free_port, wait_until
+from dev.local_servers import find_free_port, wait_until
 
 STARTUP_TIMEOUT_SECONDS = 60
 

@@ -12,7 +12,7 @@ from aiohttp.test_utils import RawTestServer
 from aiosmtpd.smtp import SMTP
 
 from app.config import ProductionSettings
-from tests.support.servers import find_free_port
+from dev.local_servers import find_free_port
 
 
 @dataclass

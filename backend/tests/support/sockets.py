@@ -6,8 +6,9 @@ from collections import defaultdict
 import aiohttp
 import pytest
 import socketio
+import uvicorn
 
-from tests.support.servers import serve_app
+from dev.local_servers import find_free_port, wait_until
 
 EVENT_TIMEOUT_SECONDS = 10
 
@@ -34,8 +35,19 @@ class SocketClient(socketio.AsyncClient):
 
 @pytest.fixture(scope="session")
 async def server_url(app):
-    async with serve_app(app) as url:
-        yield url
+    """Serve the application on loopback, in the tests' event loop."""
+    port = find_free_port()
+    config = uvicorn.Config(
+        app, port=port, lifespan="off", log_config=None, timeout_graceful_shutdown=1
+    )
+    server = uvicorn.Server(config)
+    serve_task = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started)
+    try:
+        yield f"http://127.0.0.1:{port}"
+    finally:
+        server.should_exit = True
+        await serve_task
 
 
 @pytest.fixture
