@@ -49,5 +49,6 @@ def configure_logging(level: str) -> None:
     logging.getLogger("app").setLevel(level)
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
-    # The request middleware logs each request without its query string and client address.
-    logging.getLogger("uvicorn.access").disabled = True
+    # These two would log the client address and query string of each request and socket.
+    for name in ("uvicorn.access", "uvicorn.error"):
+        logging.getLogger(name).setLevel(logging.WARNING)

@@ -91,4 +91,5 @@ async def test_members_sign_up_and_chat_on_the_production_entry_points(
         private_values = [MESSAGE_TEXT, sender.token, *map(get_code, smtp_gateway.messages)]
         private_values += [phone.removeprefix("+") for phone in PHONES.values()]
         assert request_id in log
+        assert "transport=websocket" not in log
         assert [value for value in private_values if re.search(rf"\b{value}\b", log)] == []
