@@ -78,8 +78,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    // Playwright's fixtures receive a function named `use`, which is not React's.
+    // Playwright requires `{}` as the first parameter of a fixture without dependencies.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off' },
   },
 ]);

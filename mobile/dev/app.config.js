@@ -1,3 +1,7 @@
 const appConfig = require('../app.config');
 
-module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'] };
+module.exports = {
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  web: { favicon: appConfig.icon },
+};

@@ -40,6 +40,9 @@ const DevFrame = ({ children }) => {
     <View style={styles.fill}>
       <View dir={direction} style={styles.app}>
         {children}
+        <Sheet isVisible={isSheetOpen} title="Dev panel" onClose={handleClose}>
+          <DevPanel onSignIn={handleClose} />
+        </Sheet>
       </View>
       {isWide && (
         <View role="complementary" dir="ltr" style={styles.sidebar}>
@@ -59,9 +62,6 @@ const DevFrame = ({ children }) => {
           style={[styles.openButton, { top: insets.top + 12 }]}
         />
       )}
-      <Sheet isVisible={isSheetOpen} title="Dev panel" onClose={handleClose}>
-        <DevPanel onSignIn={handleClose} />
-      </Sheet>
     </View>
   );
 };

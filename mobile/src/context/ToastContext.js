@@ -10,7 +10,7 @@ export const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
 
   const showToast = useCallback((message, { tone = 'info' } = {}) => {
-    setToast({ message, tone });
+    setToast(message ? { message, tone } : null);
   }, []);
 
   useEffect(() => {
@@ -27,5 +27,8 @@ export const ToastProvider = ({ children }) => {
   );
 };
 
-/** Returns `showToast(message, {tone})`, where `tone` is 'info', 'success' or 'error'. */
+/**
+ * Returns `showToast(message, {tone})`, where `tone` is 'info', 'success' or 'error'.
+ * A null `message` hides the current toast.
+ */
 export const useToast = () => useContext(ToastContext);

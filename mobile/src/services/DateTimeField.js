@@ -1,62 +1,66 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import Icon from '../components/layout/Icon';
 import ListRow from '../components/layout/ListRow';
 import { useStyles, useTheme } from '../theme';
 
 const MODES = {
-  date: {
-    icon: 'calendar-outline',
-    format: { year: 'numeric', month: 'long', day: 'numeric', calendar: 'gregory' },
-  },
+  date: { icon: 'calendar-outline', format: { year: 'numeric', month: 'long', day: 'numeric' } },
   time: { icon: 'time-outline', format: { hour: 'numeric', minute: '2-digit' } },
 };
 
 /**
  * The system's picker for `mode` 'date' or 'time'. `value` and the argument of `onChange` are Date
- * objects in the device's time zone. `hasWheels` suits dates that are years away.
- * Other props, such as `minimumDate`, go to the picker.
+ * objects in the device's time zone.
  */
-const DateTimeField = ({ label, mode, value, onChange, hasWheels = false, ...otherProps }) => {
+const DateTimeField = ({ label, mode, value, onChange }) => {
   const { i18n } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { isDark } = useTheme();
   const styles = useStyles(createStyles);
+  const [isExpanded, setIsExpanded] = useState(false);
   const { icon, format } = MODES[mode];
-  const pickerProps = { mode, value, onValueChange: (_, date) => onChange(date), ...otherProps };
+  const pickerProps = { mode, value, onValueChange: (_, date) => onChange(date) };
 
-  if (Platform.OS === 'android') {
-    const display = hasWheels ? 'spinner' : 'default';
-    return (
+  // iOS gets inline wheels, because its popover picker would open underneath a sheet.
+  const handlePress = () =>
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open(pickerProps)
+      : setIsExpanded(!isExpanded);
+
+  return (
+    <View style={styles.field}>
       <ListRow
         icon={icon}
         title={new Intl.DateTimeFormat(i18n.language, format).format(value)}
         subtitle={label}
-        onPress={() => DateTimePickerAndroid.open({ ...pickerProps, display })}
-        style={styles.row}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
+        onPress={handlePress}
       />
-    );
-  }
-
-  const picker = (
-    <DateTimePicker
-      accessibilityLabel={label}
-      display={hasWheels ? 'spinner' : 'compact'}
-      locale={i18n.language}
-      accentColor={colors.accentText}
-      themeVariant={isDark ? 'dark' : 'light'}
-      style={styles.picker}
-      {...pickerProps}
-    />
+      {isExpanded && (
+        <DateTimePicker
+          accessibilityLabel={label}
+          display="spinner"
+          locale={i18n.language}
+          themeVariant={isDark ? 'dark' : 'light'}
+          style={styles.picker}
+          {...pickerProps}
+        />
+      )}
+    </View>
   );
-  if (hasWheels) return picker;
-  return <ListRow icon={icon} title={label} trailing={picker} style={styles.row} />;
 };
 
 export default DateTimeField;
 
 const createStyles = ({ colors, radii }) =>
   StyleSheet.create({
-    row: { borderRadius: radii.input, backgroundColor: colors.inputBackground },
+    field: {
+      borderRadius: radii.input,
+      overflow: 'hidden',
+      backgroundColor: colors.inputBackground,
+    },
     picker: { alignSelf: 'center' },
   });

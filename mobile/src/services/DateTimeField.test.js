@@ -6,7 +6,10 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 import DateTimeField from './DateTimeField';
 
 const pickDate = Platform.select({
-  ios: (date) => fireEvent(screen.getByLabelText('Start'), 'valueChange', {}, date),
+  ios: (date) => {
+    fireEvent.press(screen.getByText('Start'));
+    fireEvent(screen.getByLabelText('Start'), 'valueChange', {}, date);
+  },
   android: (date) => {
     DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
     fireEvent.press(screen.getByText('Start'));

@@ -13,7 +13,6 @@ const sharedColors = {
   accentOnWhite: '#be123c',
   premiumOnWhite: '#4b3399',
   photoOverlay: 'rgba(17, 10, 20, 0.62)',
-  backdrop: 'rgba(17, 10, 20, 0.55)',
   moon: '#fdf0d0',
   moonGlow: 'rgba(253, 240, 208, 0.2)',
   nightSky: '#1d1647',
@@ -42,6 +41,7 @@ const lightColors = {
   verified: '#2f80ed',
   divider: '#f3e8ec',
   skeleton: '#f2e2e8',
+  backdrop: 'rgba(17, 10, 20, 0.55)',
   inverseSurface: '#111827',
   inverseText: '#ffffff',
 };
@@ -69,6 +69,7 @@ const darkColors = {
   verified: '#7ab8ff',
   divider: '#352a30',
   skeleton: '#33282e',
+  backdrop: 'rgba(0, 0, 0, 0.68)',
   inverseSurface: '#43363d',
   inverseText: '#f9f1f4',
 };

@@ -84,6 +84,8 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       gap: spacing.sm,
       padding: spacing.gutter,
       borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.divider,
       backgroundColor: colors.surface,
       ...shadows.floating,
     },

@@ -1,11 +1,10 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
+import useIsCompactLayout from './hooks/useIsCompactLayout';
 import IconIllustration from './IconIllustration';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 /**
  * A centered picture, explanation and action. `children` are further actions.
@@ -23,7 +22,7 @@ const EmptyState = ({
   children,
 }) => {
   const styles = useStyles(createStyles);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactLayout();
 
   return (
     <ScrollView
@@ -31,7 +30,7 @@ const EmptyState = ({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <Illustration icon={icon} tone={tone} size={isShortWindow ? 120 : 192} />
+      <Illustration icon={icon} tone={tone} size={isCompact ? 120 : 192} />
       <View style={styles.section}>
         <AppText role="heading" variant="title" isCentered>
           {title}

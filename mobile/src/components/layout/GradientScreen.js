@@ -1,20 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../../theme';
+import LightStatusBar from './LightStatusBar';
 import StarryBackground from './StarryBackground';
 
 /** A screen on the brand gradient, with centered content that scrolls when it overflows. */
 const GradientScreen = ({ header, footer, children }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   return (
     <StarryBackground style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       {header}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}

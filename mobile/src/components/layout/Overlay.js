@@ -1,4 +1,4 @@
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -16,7 +16,12 @@ const Overlay = ({ onRequestClose, children }) => {
   );
 
   if (Platform.OS === 'ios') {
-    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+    // As in a Modal, a list in the overlay is not nested in the scroll view that opened it.
+    return (
+      <FullWindowOverlay>
+        <ScrollView.Context value={null}>{content}</ScrollView.Context>
+      </FullWindowOverlay>
+    );
   }
   return (
     <Modal

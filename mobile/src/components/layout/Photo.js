@@ -1,8 +1,11 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { getAuthorizationHeaders } from '../../api/client';
 import { useServices } from '../../context/ServicesContext';
+import { selectIsOffline } from '../../state/connectionSlice';
 import { useStyles } from '../../theme';
 
 // Faces are usually in the upper part of a portrait.
@@ -19,10 +22,14 @@ export const resolvePhotoUrl = (url, apiUrl) => (url.startsWith('/') ? `${apiUrl
 const Photo = ({ url, label, requiresAuthorization = false, style, ...imageProps }) => {
   const { apiUrl } = useServices();
   const styles = useStyles(createStyles);
+  const [hasFailed, setHasFailed] = useState(false);
+  // This is the image's key, so a photo that failed offline loads again on reconnect.
+  const isAwaitingConnection = useSelector((state) => hasFailed && selectIsOffline(state));
   const headers = requiresAuthorization ? getAuthorizationHeaders() : undefined;
 
   return (
     <Image
+      key={isAwaitingConnection}
       source={url ? { uri: resolvePhotoUrl(url, apiUrl), headers } : null}
       accessible={Boolean(label)}
       accessibilityLabel={label ?? ''}
@@ -30,6 +37,8 @@ const Photo = ({ url, label, requiresAuthorization = false, style, ...imageProps
       contentFit="cover"
       contentPosition={CROP_POSITION}
       transition={FADE_DURATION_MS}
+      onError={() => setHasFailed(true)}
+      onLoad={() => setHasFailed(false)}
       draggable={false}
       style={[styles.photo, style]}
       {...imageProps}

@@ -18,12 +18,14 @@ const FOCUSED_FIELD_MARGIN = 56;
 /**
  * A screen's frame: safe areas, `header`, the offline banner, the content and a `footer` that
  * stays above the keyboard. `isPadded={false}` removes the gutter, for a list that has its own.
+ * A screen that is not scrollable makes room for the keyboard only with `hasInput`.
  */
 const Screen = ({
   header,
   footer,
   isScrollable = false,
   isPadded = true,
+  hasInput = false,
   offlineMessage,
   contentStyle,
   children,
@@ -66,11 +68,7 @@ const Screen = ({
   }
   return (
     <View style={frameStyle}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingView behavior="padding" enabled={hasInput} style={styles.fill}>
         {top}
         <View style={[styles.fill, isPadded && styles.padded, contentStyle]}>{children}</View>
         {bottom}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -31,6 +31,10 @@ const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, hasList, ch
   useEffect(() => {
     offset.set(withTiming(isVisible ? 0 : windowHeight, TRANSITION));
   }, [isVisible, offset, windowHeight]);
+
+  useEffect(() => {
+    KeyboardController.dismiss();
+  }, [isVisible]);
 
   const handleClose = () => onClose();
 

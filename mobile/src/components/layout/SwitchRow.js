@@ -1,34 +1,47 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '../../theme';
+import useIsRightToLeft from '../../i18n/useIsRightToLeft';
+import { useStyles } from '../../theme';
 import ListRow from './ListRow';
 
-/** The whole row is the switch, for touch and for screen readers. */
-const SwitchRow = ({ value, onValueChange, ...rowProps }) => {
-  const { colors } = useTheme();
+const THUMB_TRAVEL = 20;
+
+const SwitchIndicator = ({ isOn }) => {
+  const styles = useStyles(createStyles);
+  const travel = useIsRightToLeft() ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? travel : 0, { duration: 160 }) }],
+  }));
 
   return (
-    <ListRow
-      role="switch"
-      aria-checked={value}
-      onPress={() => onValueChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            thumbColor={colors.onFill}
-            activeThumbColor={colors.onFill}
-            trackColor={{ false: colors.controlBorder, true: colors.accent }}
-          />
-        </View>
-      }
-      {...rowProps}
-    />
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
   );
 };
 
+/** The whole row is the switch, for touch and for screen readers. */
+const SwitchRow = ({ value, onValueChange, ...rowProps }) => (
+  <ListRow
+    role="switch"
+    aria-checked={value}
+    onPress={() => onValueChange(!value)}
+    trailing={<SwitchIndicator isOn={value} />}
+    {...rowProps}
+  />
+);
+
 export default SwitchRow;
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const createStyles = ({ colors, radii }) =>
+  StyleSheet.create({
+    track: {
+      width: 50,
+      padding: 3,
+      borderRadius: radii.full,
+      backgroundColor: colors.controlBorder,
+    },
+    activeTrack: { backgroundColor: colors.accent },
+    thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.onFill },
+  });

@@ -16,7 +16,7 @@ const LanguageSettingsScreen = () => {
   const changeLanguage = useChangeLanguage();
 
   return (
-    <OnlineScreen title={t('settings.language')} contentStyle={styles.content}>
+    <OnlineScreen hasInput title={t('settings.language')} contentStyle={styles.content}>
       <AppText variant="small" color="textMuted">
         {t('settings.languageHint')}
       </AppText>
