@@ -15,6 +15,8 @@ import navigationRef from './navigationRef';
 import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 
+const NEW_MEMBER_STATE = { routes: [{ name: 'Tabs' }, { name: 'Preferences' }] };
+
 /** Returns 'restoring', 'signedOut', 'loadingAccount', 'onboarding' or 'signedIn'. */
 const selectPhase = (state) => {
   const sessionStatus = selectSessionStatus(state);
@@ -57,6 +59,7 @@ const RootNavigator = ({ onReady }) => {
       <NavigationContainer
         key={phase}
         ref={navigationRef}
+        initialState={isNewMember ? NEW_MEMBER_STATE : undefined}
         theme={navigationTheme}
         direction={direction}
         documentTitle={{ enabled: false }}
@@ -64,9 +67,7 @@ const RootNavigator = ({ onReady }) => {
         {phase === 'signedOut' && <SignedOutNavigator />}
         {phase === 'loadingAccount' && <AccountLoadingScreen />}
         {phase === 'onboarding' && <OnboardingScreen />}
-        {phase === 'signedIn' && (
-          <SignedInNavigator initialRouteName={isNewMember ? 'Preferences' : 'Tabs'} />
-        )}
+        {phase === 'signedIn' && <SignedInNavigator />}
       </NavigationContainer>
     </View>
   );

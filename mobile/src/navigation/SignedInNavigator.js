@@ -25,7 +25,7 @@ const SCREENS = [
 ];
 
 /** The screens and app-wide listeners of a member who has a profile. */
-const SignedInNavigator = ({ initialRouteName }) => {
+const SignedInNavigator = () => {
   useAccountLanguage();
   useMatchListener();
   useRefusedLikeListener();
@@ -36,7 +36,7 @@ const SignedInNavigator = ({ initialRouteName }) => {
 
   return (
     <ReportProvider>
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {SCREENS.map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}

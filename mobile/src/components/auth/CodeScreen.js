@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useRequestPhoneCodeMutation, useVerifyPhoneCodeMutation } from '../../api/authApi';
@@ -10,6 +11,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { startSession } from '../../state/sessionThunks';
 import { isolateLeftToRight } from '../../utils/text';
 import { useTimeFormat } from '../../utils/timeFormat';
+import AppText from '../layout/AppText';
 import Button from '../layout/Button';
 import FieldError from '../layout/FieldError';
 import FormHeading from '../layout/FormHeading';
@@ -68,6 +70,7 @@ const CodeScreen = () => {
       }
     >
       <FormHeading
+        icon="chatbubble-ellipses"
         title={t('auth.codeTitle')}
         subtitle={t('auth.codeSubtitle', {
           phone: isolateLeftToRight(formatIncompletePhoneNumber(phone).replaceAll(' ', '\u00a0')),
@@ -75,19 +78,24 @@ const CodeScreen = () => {
       />
       <CodeInput value={code} isInvalid={Boolean(error)} onChange={handleChange} />
       <FieldError message={error && getErrorMessage(error)} />
-      <Button
-        label={
-          remainingMs > 0
-            ? t('auth.resendIn', { time: formatCountdown(remainingMs) })
-            : t('auth.resendCode')
-        }
-        variant="text"
-        disabled={remainingMs > 0}
-        isBusy={isResending}
-        onPress={handleResend}
-      />
+      {remainingMs > 0 ? (
+        <AppText color="textMuted" isCentered style={styles.timer}>
+          {t('auth.resendIn', { time: formatCountdown(remainingMs) })}
+        </AppText>
+      ) : (
+        <Button
+          label={t('auth.resendCode')}
+          variant="text"
+          isBusy={isResending}
+          onPress={handleResend}
+        />
+      )}
     </OnlineScreen>
   );
 };
 
 export default CodeScreen;
+
+const styles = StyleSheet.create({
+  timer: { paddingVertical: 15 },
+});

@@ -51,7 +51,8 @@ test('a code that did not reach the server is kept', async () => {
 test('a new code cannot be requested at once', async () => {
   await renderCodeScreen();
 
-  expect(screen.getByRole('button', { name: /New code in/ })).toBeDisabled();
+  expect(screen.getByText(/New code in/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 });
 
 test('a new code can be requested after 30 seconds', async () => {

@@ -50,7 +50,7 @@ const PhoneScreen = () => {
       isScrollable
       footer={<Button label={t('auth.sendCode')} isBusy={isLoading} onPress={handleSubmit} />}
     >
-      <FormHeading title={t('auth.phoneTitle')} subtitle={t('auth.phoneSubtitle')} />
+      <FormHeading icon="call" title={t('auth.phoneTitle')} subtitle={t('auth.phoneSubtitle')} />
       <SelectRow
         label={t('auth.country')}
         title={getCountryName(country)}

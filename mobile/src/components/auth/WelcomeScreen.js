@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../theme';
 import AppText from '../layout/AppText';
 import Button from '../layout/Button';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import LegalLinks from '../layout/LegalLinks';
 import LightStatusBar from '../layout/LightStatusBar';
 import OfflineBanner from '../layout/OfflineBanner';
@@ -18,6 +19,7 @@ const WelcomeScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactLayout();
   const insets = useSafeAreaInsets();
 
   return (
@@ -32,10 +34,15 @@ const WelcomeScreen = () => {
         <OfflineBanner message={t('common.offlineConnect')} />
         <WelcomeIllustration />
         <View style={styles.introduction}>
-          <AppText role="heading" variant="hero" color="onFill" isCentered>
+          <AppText
+            role="heading"
+            variant={isCompact ? 'display' : 'hero'}
+            color="onFill"
+            isCentered
+          >
             {t('common.appName')}
           </AppText>
-          <AppText variant="lead" color="onFill" isCentered>
+          <AppText variant={isCompact ? 'body' : 'lead'} color="onFill" isCentered>
             {t('auth.tagline')}
           </AppText>
         </View>
@@ -64,7 +71,7 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
     languageSwitch: { alignSelf: 'flex-end' },
-    introduction: { gap: spacing.xs, paddingBottom: spacing.xl },
+    introduction: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xl },
     actions: { gap: spacing.md },
     legalLinks: { marginTop: -spacing.sm },
   });

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 
@@ -15,6 +15,7 @@ import Button from '../layout/Button';
 import FormHeading from '../layout/FormHeading';
 import useAnnouncement from '../layout/hooks/useAnnouncement';
 import Screen from '../layout/Screen';
+import { usePhotoUpload } from '../profileForm/hooks/usePhotoEditor';
 import { applyServerErrors } from '../profileForm/utils/profileSchema';
 import StepHeader from './components/StepHeader';
 import useOnboardingForm from './hooks/useOnboardingForm';
@@ -29,6 +30,8 @@ const OnboardingScreen = () => {
   const account = useAccount();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [saveProfile, { isLoading: isSaving }] = useSaveProfileMutation();
+  const [, { isLoading: isUploading }] = usePhotoUpload();
+  const scrollViewRef = useRef(null);
   const { form, stepIndex, setStepIndex } = useOnboardingForm();
   const [refusedStep, setRefusedStep] = useState(null);
   const step = STEPS[stepIndex];
@@ -38,6 +41,7 @@ const OnboardingScreen = () => {
   useAnnouncement(title);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (stepIndex > 0) setStepIndex(stepIndex - 1);
       return stepIndex > 0;
@@ -72,6 +76,7 @@ const OnboardingScreen = () => {
         : await form.trigger(step.fieldNames, { shouldFocus: true });
     setRefusedStep(isValid ? null : step);
     if (isValid) setStepIndex(stepIndex + 1);
+    else if (step.hasErrorAtTop) scrollViewRef.current.scrollTo({ y: 0 });
   };
 
   const handleBack = async () => {
@@ -91,27 +96,33 @@ const OnboardingScreen = () => {
   return (
     <Screen
       key={step.key}
+      ref={scrollViewRef}
       isScrollable={isScrollable}
+      hasInput
       offlineMessage={t('common.offlineConnect')}
       header={<StepHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={handleBack} />}
       footer={
         <Button
           label={isLastStep ? t('onboarding.finish') : t('common.continue')}
-          isBusy={isSaving}
+          isBusy={isSaving || isUploading}
           onPress={handleContinue}
         />
       }
       contentStyle={styles.screenContent}
     >
       {(isScrollable || !isKeyboardVisible) && (
-        <FormHeading title={title} subtitle={t(`onboarding.${step.key}Subtitle`)} />
+        <FormHeading
+          icon={step.icon}
+          title={title}
+          subtitle={t(`onboarding.${step.key}Subtitle`)}
+        />
       )}
-      <View style={styles.stepContent}>
-        {step.renderContent({
-          control: form.control,
-          onSubmit: handleContinue,
-          wasRefused: refusedStep === step,
-        })}
+      <View style={isScrollable ? styles.stepContent : styles.fixedStepContent}>
+        <step.Content
+          control={form.control}
+          onSubmit={handleContinue}
+          wasRefused={refusedStep === step}
+        />
       </View>
     </Screen>
   );
@@ -121,5 +132,6 @@ export default OnboardingScreen;
 
 const styles = StyleSheet.create({
   screenContent: { gap: 12, paddingTop: 4 },
-  stepContent: { flexGrow: 1, flexShrink: 1, gap: 18 },
+  stepContent: { flexGrow: 1, gap: 18 },
+  fixedStepContent: { flex: 1 },
 });

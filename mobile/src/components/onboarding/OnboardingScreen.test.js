@@ -75,6 +75,16 @@ test('one photo is not enough to continue', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/at least 2 photos/);
 });
 
+test('Continue waits for a running upload', async () => {
+  fakeServer.respond('POST /photos', () => new Promise(() => {}));
+  const photos = ['a', 'b', 'c', 'd', 'e'].map((id) => buildPhoto({ id }));
+  await renderStep('photos', { account: { photos } });
+
+  await pressButton('Add a photo');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Continue' })).toBeBusy());
+});
+
 test('a restart resumes on the same step with the typed text', async () => {
   const { rerenderAsync } = await renderStep('language');
   await pressButton('Continue');

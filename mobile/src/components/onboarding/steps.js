@@ -14,35 +14,40 @@ import PreviewStep from './components/PreviewStep';
  * next step, and a step with `isScrollable: false` scrolls by itself.
  */
 const STEPS = [
-  { key: 'language', fieldNames: [], isScrollable: false, renderContent: () => <LanguageStep /> },
+  { key: 'language', fieldNames: [], isScrollable: false, Content: LanguageStep },
   {
     key: 'name',
+    icon: 'happy',
     fieldNames: ['name'],
-    renderContent: ({ control, onSubmit }) => (
+    Content: ({ control, onSubmit }) => (
       <NameField control={control} autoFocus enterKeyHint="next" onSubmitEditing={onSubmit} />
     ),
   },
   {
     key: 'birthDate',
+    icon: 'gift',
     fieldNames: ['birthDate'],
-    renderContent: ({ control, onSubmit }) => (
+    Content: ({ control, onSubmit }) => (
       <BirthDateField control={control} autoFocus onSubmitEditing={onSubmit} />
     ),
   },
   {
     key: 'gender',
+    icon: 'person',
     fieldNames: ['gender'],
-    renderContent: ({ control }) => <ChoiceField control={control} name="gender" />,
+    Content: ({ control }) => <ChoiceField control={control} name="gender" />,
   },
   {
     key: 'interestedIn',
+    icon: 'people',
     fieldNames: ['interestedIn'],
-    renderContent: ({ control }) => <ChoiceField control={control} name="interestedIn" />,
+    Content: ({ control }) => <ChoiceField control={control} name="interestedIn" />,
   },
   {
     key: 'home',
+    icon: 'earth',
     fieldNames: ['homeCountry', 'timeZone'],
-    renderContent: ({ control }) => (
+    Content: ({ control }) => (
       <>
         <HomeCountryField control={control} />
         <TimeZoneField control={control} />
@@ -51,23 +56,27 @@ const STEPS = [
   },
   {
     key: 'photos',
+    hasErrorAtTop: true,
     fieldNames: [],
-    renderContent: ({ wasRefused }) => <PhotosStep wasRefused={wasRefused} />,
+    Content: PhotosStep,
   },
   {
     key: 'interests',
+    hasErrorAtTop: true,
     fieldNames: ['interests'],
-    renderContent: ({ control }) => <InterestsField control={control} />,
+    Content: ({ control }) => <InterestsField control={control} />,
   },
   {
     key: 'lookingFor',
+    icon: 'heart',
     fieldNames: ['lookingFor'],
-    renderContent: ({ control }) => <ChoiceField control={control} name="lookingFor" />,
+    Content: ({ control }) => <ChoiceField control={control} name="lookingFor" />,
   },
   {
     key: 'distance',
+    icon: 'airplane',
     fieldNames: ['distanceApproach', 'distanceText'],
-    renderContent: ({ control }) => (
+    Content: ({ control }) => (
       <>
         <ChoiceField control={control} name="distanceApproach" />
         <DistanceTextField control={control} />
@@ -77,7 +86,7 @@ const STEPS = [
   {
     key: 'preview',
     fieldNames: [],
-    renderContent: ({ control }) => <PreviewStep control={control} />,
+    Content: PreviewStep,
   },
 ];
 

@@ -13,8 +13,7 @@ import Button from '../layout/Button';
 import Card from '../layout/Card';
 import useRequestFeedback from '../layout/hooks/useRequestFeedback';
 import useUnsavedChangesGuard from '../layout/hooks/useUnsavedChangesGuard';
-import Screen from '../layout/Screen';
-import ScreenHeader from '../layout/ScreenHeader';
+import OnlineScreen from '../layout/OnlineScreen';
 import SwitchRow from '../layout/SwitchRow';
 import useFormField from '../profileForm/hooks/useFormField';
 import AgeRangeField from './components/AgeRangeField';
@@ -34,34 +33,30 @@ const PreferencesScreen = () => {
   const { homeCountry } = account.profile;
   const [savePreferences] = useSavePreferencesMutation();
   const [isDraggingSlider, setIsDraggingSlider] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit } = useForm({
     defaultValues: buildFormValues(account),
     resolver: yupResolver(preferencesSchema),
   });
   const homeCountryOnlyField = useFormField(control, 'isHomeCountryOnly');
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
-  const openFeed = () => navigation.popTo('Tabs', { screen: 'Feed' });
-
-  // After onboarding, this screen is the only one in the stack.
-  const handleBack = () => (navigation.canGoBack() ? navigation.goBack() : openFeed());
-
   const handleSave = async (values) => {
     const isSaved = await awaitRequest(savePreferences(buildPreferences(values, homeCountry)));
     if (!isSaved) return;
     allowLeaving();
-    openFeed();
+    navigation.popTo('Tabs', { screen: 'Feed' });
   };
 
-  const handleInvalid = () => showToast(t('errors.validation_failed'), { tone: 'error' });
+  // The invalid field can be scrolled out of view.
+  const handleInvalid = (errors) =>
+    showToast(t(Object.values(errors)[0].message), { tone: 'error' });
 
   return (
-    <Screen
+    <OnlineScreen
+      title={t('preferences.title')}
       isScrollable
       scrollEnabled={!isDraggingSlider}
       bottomOffset={SEARCH_RESULTS_OFFSET}
-      header={<ScreenHeader title={t('preferences.title')} onBack={handleBack} />}
-      offlineMessage={t('common.offlineConnect')}
       footer={
         <Button
           label={t('preferences.save')}
@@ -78,7 +73,9 @@ const PreferencesScreen = () => {
           onValueChange={homeCountryOnlyField.onChange}
           style={styles.switchRow}
         />
-        {!homeCountryOnlyField.value && <CountryMultiSelect control={control} />}
+        {!homeCountryOnlyField.value && (
+          <CountryMultiSelect control={control} getValues={getValues} />
+        )}
       </Card>
       <Card style={styles.card}>
         <AgeRangeField control={control} onDragChange={setIsDraggingSlider} />
@@ -86,7 +83,7 @@ const PreferencesScreen = () => {
       <Card>
         <GendersField control={control} />
       </Card>
-    </Screen>
+    </OnlineScreen>
   );
 };
 

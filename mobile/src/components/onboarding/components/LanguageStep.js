@@ -19,5 +19,5 @@ const LanguageStep = () => {
 export default LanguageStep;
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginBottom: 8, padding: 14, paddingBottom: 0 },
+  card: { flex: 1, marginBottom: 8, padding: 14, paddingBottom: 6 },
 });

@@ -30,5 +30,5 @@ const PreviewStep = ({ control }) => {
 export default PreviewStep;
 
 const styles = StyleSheet.create({
-  card: { flex: 1, minHeight: 420 },
+  card: { flex: 1, minHeight: 340 },
 });

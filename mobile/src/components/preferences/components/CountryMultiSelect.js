@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import toggleItem from '../../../utils/toggleItem';
 import Button from '../../layout/Button';
 import Chip from '../../layout/Chip';
 import FieldError from '../../layout/FieldError';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import OptionRow from '../../layout/OptionRow';
 import SearchField from '../../layout/SearchField';
 import SectionLabel from '../../layout/SectionLabel';
@@ -52,15 +53,36 @@ const SelectedCountries = ({ countries, onRemove }) => {
   );
 };
 
-const CountryMultiSelect = ({ control }) => {
+const CountryRow = memo(function CountryRow({ country, isSelected, onToggle }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <OptionRow
+      role="checkbox"
+      title={getCountryName(country)}
+      titleVariant="body"
+      leading={<CountryFlag country={country} />}
+      isSelected={isSelected}
+      onPress={() => onToggle(country)}
+      style={styles.row}
+    />
+  );
+});
+
+/** `getValues` is the form's. It keeps the toggle handler stable, so a toggle renders one row. */
+const CountryMultiSelect = ({ control, getValues }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { value, onChange, error } = useFormField(control, 'countries');
+  const isCompact = useIsCompactLayout();
   const [query, setQuery] = useState('');
   const matchingCountries = searchCountries(query);
   const isAllSelected = value.length === COUNTRY_COUNT;
 
-  const handleToggle = (country) => onChange(toggleItem(value, country));
+  const handleToggle = useCallback(
+    (country) => onChange(toggleItem(getValues('countries'), country)),
+    [getValues, onChange],
+  );
 
   return (
     <View>
@@ -84,17 +106,17 @@ const CountryMultiSelect = ({ control }) => {
       <SearchField label={t('profileForm.searchCountries')} value={query} onChangeText={setQuery} />
       <SelectedCountries countries={value} onRemove={handleToggle} />
       <FieldError message={error} />
-      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.list}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={isCompact ? styles.shortList : styles.list}
+      >
         {matchingCountries.map((country) => (
-          <OptionRow
+          <CountryRow
             key={country}
-            role="checkbox"
-            title={getCountryName(country)}
-            titleVariant="body"
-            leading={<CountryFlag country={country} />}
+            country={country}
             isSelected={value.includes(country)}
-            onPress={() => handleToggle(country)}
-            style={styles.row}
+            onToggle={handleToggle}
           />
         ))}
         {matchingCountries.length === 0 && <NoSearchResults />}
@@ -112,6 +134,7 @@ const createStyles = ({ radii, sizes, spacing }) =>
     chips: { minHeight: 48, alignItems: 'center', gap: 6, paddingTop: spacing.xs },
     // Half a row shows that the list scrolls.
     list: { height: sizes.touchTarget * 4.5 },
+    shortList: { height: sizes.touchTarget * 3.5 },
     row: {
       minHeight: sizes.touchTarget,
       paddingHorizontal: 0,

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import toggleItem from '../../../utils/toggleItem';
 import Chip from '../../layout/Chip';
 
-/** A multiple choice of at most `maxCount` string `options`. */
+/**
+ * A multiple choice of at most `maxCount` string `options`. With `unselectedIcon`, a chip keeps
+ * its width when selected, so that its neighbors do not move.
+ */
 const ChipSelect = ({
   options,
   value,
@@ -11,6 +14,7 @@ const ChipSelect = ({
   getLabel,
   maxCount = options.length,
   unselectedVariant = 'neutral',
+  unselectedIcon,
 }) => (
   <View style={styles.chips}>
     {options.map((option) => {
@@ -21,7 +25,7 @@ const ChipSelect = ({
           role="checkbox"
           aria-checked={isSelected}
           label={getLabel(option)}
-          icon={isSelected ? 'checkmark' : undefined}
+          icon={isSelected ? 'checkmark' : unselectedIcon}
           variant={isSelected ? 'primary' : unselectedVariant}
           isLarge
           disabled={!isSelected && value.length >= maxCount}

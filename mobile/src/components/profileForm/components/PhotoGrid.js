@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import ActionSheet from '../../layout/ActionSheet';
 import Banner from '../../layout/Banner';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import usePhotoEditor, { MAX_PHOTO_COUNT } from '../hooks/usePhotoEditor';
 import { AddPhotoTile, SavedPhotoTile, UploadingPhotoTile } from './PhotoTiles';
 
@@ -16,6 +17,7 @@ const allowChange = async () => true;
  */
 const PhotoGrid = ({ confirmChange = allowChange }) => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const editor = usePhotoEditor(confirmChange);
   const { photos, queuedFiles, uploadError } = editor;
   const [menu, setMenu] = useState({ isVisible: false, index: 0, photoId: null });
@@ -71,7 +73,7 @@ const PhotoGrid = ({ confirmChange = allowChange }) => {
   };
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.bannerFirst]}>
       <View style={styles.grid}>
         {Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => (
           <View key={index} style={styles.slot}>
@@ -104,6 +106,8 @@ export default PhotoGrid;
 
 const styles = StyleSheet.create({
   container: { gap: 18 },
+  // Under the grid, the banner would be outside a short screen.
+  bannerFirst: { flexDirection: 'column-reverse' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
   slot: { width: '33.33%', aspectRatio: 0.76, padding: 5 },
 });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import Icon from '../../layout/Icon';
 import ListRow from '../../layout/ListRow';
@@ -11,13 +10,7 @@ import FieldFrame from './FieldFrame';
 const SelectRow = ({ label, title, error, onChange, renderList, ...rowProps }) => {
   const [isOpen, setIsOpen] = useState(false);
 
-  const handleOpen = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
-
   const handleChange = (option) => {
-    Keyboard.dismiss();
     setIsOpen(false);
     onChange(option);
   };
@@ -29,7 +22,7 @@ const SelectRow = ({ label, title, error, onChange, renderList, ...rowProps }) =
           title={title}
           aria-label={`${label}, ${title}`}
           trailing={<Icon name="chevron-down" size={18} color="textMuted" />}
-          onPress={handleOpen}
+          onPress={() => setIsOpen(true)}
           {...rowProps}
         />
       </RowGroup>

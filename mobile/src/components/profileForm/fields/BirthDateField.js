@@ -24,7 +24,9 @@ const BirthDateField = ({ control, autoFocus = false, onSubmitEditing }) => {
     const part = partOrder[index];
     const digits = extractDigits(text);
     onChange(joinBirthDate({ ...parts, [part]: digits }));
-    if (digits.length === PART_LENGTHS[part]) inputsRef.current[index + 1]?.focus();
+    const isNextPartEmpty = !parts[partOrder[index + 1]];
+    if (digits.length === PART_LENGTHS[part] && isNextPartEmpty)
+      inputsRef.current[index + 1]?.focus();
   };
 
   return (
@@ -44,7 +46,6 @@ const BirthDateField = ({ control, autoFocus = false, onSubmitEditing }) => {
             inputMode="numeric"
             autoComplete={`birthdate-${part}`}
             autoFocus={autoFocus && index === 0}
-            selectTextOnFocus
             isOnScreenBackground
             style={part === 'year' ? styles.widePart : styles.part}
             inputStyle={styles.input}

@@ -40,6 +40,7 @@ const InterestsField = ({ control }) => {
         getLabel={getLabel}
         maxCount={maxItems}
         unselectedVariant="surface"
+        unselectedIcon="add"
       />
     </FieldFrame>
   );

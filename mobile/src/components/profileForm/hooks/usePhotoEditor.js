@@ -14,6 +14,9 @@ import useRequestFeedback from '../../layout/hooks/useRequestFeedback';
 
 export const MAX_PHOTO_COUNT = catalog.limits.PhotoOrderRequest.photoIds.maxItems;
 
+/** The upload mutation, with one state for all callers. */
+export const usePhotoUpload = () => useUploadPhotoMutation({ fixedCacheKey: 'photoUpload' });
+
 /** The member's photos and their edits. `confirmChange` can veto a change to the set of photos. */
 const usePhotoEditor = (confirmChange) => {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ const usePhotoEditor = (confirmChange) => {
   const { photos } = useAccount();
   const confirm = useConfirm();
   const awaitRequest = useRequestFeedback();
-  const [uploadPhoto] = useUploadPhotoMutation();
+  const [uploadPhoto] = usePhotoUpload();
   const [deletePhoto] = useDeletePhotoMutation();
   const [reorderPhotos] = useReorderPhotosMutation();
   const [queuedFiles, setQueuedFiles] = useState([]);

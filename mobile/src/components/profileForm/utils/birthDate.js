@@ -26,8 +26,11 @@ export const calculateAge = (birthDate, today = new Date()) => {
 };
 
 /** Returns 'day', 'month' and 'year' in the order in which `locale` writes them. */
-export const getDatePartOrder = (locale) =>
-  new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'numeric', day: 'numeric' })
+export const getDatePartOrder = (locale) => {
+  const partTypes = new Intl.DateTimeFormat(locale)
     .formatToParts(new Date())
-    .map(({ type }) => type)
-    .filter((type) => ['day', 'month', 'year'].includes(type));
+    .map(({ type }) => type);
+  return ['day', 'month', 'year'].sort(
+    (first, second) => partTypes.indexOf(first) - partTypes.indexOf(second),
+  );
+};

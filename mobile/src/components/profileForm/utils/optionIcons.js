@@ -1,5 +1,8 @@
-/** The icon of each looking-for and distance approach value. */
+/** The icon of each gender, looking-for and distance approach value. */
 export const OPTION_ICONS = {
+  woman: 'female-outline',
+  man: 'male-outline',
+  nonbinary: 'transgender-outline',
   relationship: 'heart-outline',
   friendship: 'people-outline',
   marriage: 'diamond-outline',
