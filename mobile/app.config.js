@@ -54,6 +54,8 @@ module.exports = {
       backgroundImage: resolveAsset('adaptive-icon-background.png'),
       monochromeImage: resolveAsset('adaptive-icon-foreground.png'),
     },
+    // Without it, Android 12 and later can delay a call reminder past the call.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -45,8 +45,7 @@ const AccountSettingsScreen = () => {
         />
         <ListRow
           icon="moon-outline"
-          title={t('store.yourPlan')}
-          value={t(`catalog.tiers.${tier}`)}
+          title={t('store.currentPlan', { plan: t(`catalog.tiers.${tier}`) })}
           onPress={() => navigation.navigate('Store')}
         />
         <SwitchRow

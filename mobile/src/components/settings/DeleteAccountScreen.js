@@ -12,6 +12,7 @@ import { clearSession } from '../../state/sessionThunks';
 import AppText from '../layout/AppText';
 import Button from '../layout/Button';
 import FieldError from '../layout/FieldError';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import useRequestFeedback from '../layout/hooks/useRequestFeedback';
 import IconIllustration from '../layout/IconIllustration';
 import ListRow from '../layout/ListRow';
@@ -31,6 +32,7 @@ const DeleteAccountScreen = () => {
   const confirm = useConfirm();
   const showToast = useToast();
   const awaitRequest = useRequestFeedback();
+  const isCompact = useIsCompactLayout();
   const { paused } = useAccount();
   const [updateAccount, { isLoading: isPausing }] = useUpdateAccountMutation();
   const [deleteAccount, { isLoading: isDeleting, error }] = useDeleteAccountMutation();
@@ -55,7 +57,7 @@ const DeleteAccountScreen = () => {
   return (
     <OnlineScreen title={t('settings.deleteAccount')} isScrollable>
       <View style={styles.explanation}>
-        <IconIllustration icon="cloudy-night" size={148} />
+        {!isCompact && <IconIllustration icon="cloudy-night" size={148} />}
         <AppText role="heading" variant="display" isCentered>
           {t('settings.deleteHeading')}
         </AppText>

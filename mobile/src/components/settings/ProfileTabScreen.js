@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getNativeLanguageName } from '../../i18n/displayNames';
 import { selectPushPermission } from '../../state/deviceSlice';
 import useAccount from '../../state/hooks/useAccount';
 import { getTimeZoneCity } from '../../utils/timeZones';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import ListRow from '../layout/ListRow';
 import RowGroup from '../layout/RowGroup';
 import Screen from '../layout/Screen';
@@ -16,6 +18,13 @@ import ProfileSummary from './components/ProfileSummary';
 import SettingsSection from './components/SettingsSection';
 import { NOTIFICATION_KINDS } from './utils/notificationKinds';
 
+const SettingRow = ({ value, screenName, ...rowProps }) => {
+  const navigation = useNavigation();
+  // Beside the title, the value would leave too little width on a small screen or with large text.
+  const valueProps = useIsCompactLayout().isCompact ? { subtitle: value } : { value };
+  return <ListRow onPress={() => navigation.navigate(screenName)} {...valueProps} {...rowProps} />;
+};
+
 const ProfileTabScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,7 +33,7 @@ const ProfileTabScreen = () => {
   const isAnyKindEnabled = NOTIFICATION_KINDS.some(({ name }) => notifications[name]);
 
   return (
-    <Screen isScrollable>
+    <Screen isScrollable header={<View style={styles.topMargin} />}>
       <ProfileSummary />
       <AccountStatusBanner />
       {role === 'moderator' && (
@@ -40,39 +49,39 @@ const ProfileTabScreen = () => {
       <VerificationRow status={profile.verificationStatus} />
       <BalanceTiles />
       <SettingsSection title={t('settings.title')}>
-        <ListRow
+        <SettingRow
           icon="options-outline"
           title={t('preferences.title')}
           value={t('settings.countryCount', { count: preferences.countries.length })}
-          onPress={() => navigation.navigate('Preferences')}
+          screenName="Preferences"
         />
-        <ListRow
+        <SettingRow
           icon="language-outline"
           title={t('settings.language')}
           value={getNativeLanguageName(language)}
-          onPress={() => navigation.navigate('LanguageSettings')}
+          screenName="LanguageSettings"
         />
-        <ListRow
+        <SettingRow
           icon="time-outline"
           title={t('settings.time')}
           value={getTimeZoneCity(timeZone)}
-          onPress={() => navigation.navigate('TimeSettings')}
+          screenName="TimeSettings"
         />
-        <ListRow
+        <SettingRow
           icon="notifications-outline"
           title={t('settings.notifications')}
           value={t(isPushGranted && isAnyKindEnabled ? 'settings.on' : 'settings.off')}
-          onPress={() => navigation.navigate('NotificationSettings')}
+          screenName="NotificationSettings"
         />
-        <ListRow
+        <SettingRow
           icon="ban-outline"
           title={t('safety.blockedPeople')}
-          onPress={() => navigation.navigate('BlockedMembers')}
+          screenName="BlockedMembers"
         />
-        <ListRow
+        <SettingRow
           icon="person-circle-outline"
           title={t('settings.account')}
-          onPress={() => navigation.navigate('AccountSettings')}
+          screenName="AccountSettings"
         />
       </SettingsSection>
     </Screen>
@@ -80,3 +89,7 @@ const ProfileTabScreen = () => {
 };
 
 export default ProfileTabScreen;
+
+const styles = StyleSheet.create({
+  topMargin: { height: 8 },
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -13,6 +14,7 @@ const VerificationScreen = () => {
   const { t } = useTranslation();
   const { openSettings, selfieCamera } = useServices();
   const isAppActive = useSelector(selectIsAppActive);
+  const isFocused = useIsFocused();
   const [step, setStep] = useState('overview');
 
   // The member can grant the permission in the system's settings and then return.
@@ -28,7 +30,7 @@ const VerificationScreen = () => {
   return (
     <OnlineScreen title={t('verification.title')} isPadded={false}>
       {step === 'overview' && <VerificationOverview onStart={handleStart} />}
-      {step === 'scan' && (
+      {step === 'scan' && isFocused && (
         <SelfieScan
           onCameraError={() => setStep('cameraError')}
           onSubmitted={() => setStep('overview')}

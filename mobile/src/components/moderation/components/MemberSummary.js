@@ -7,13 +7,15 @@ import AppText from '../../layout/AppText';
 import Avatar from '../../layout/Avatar';
 import { formatMemberTitle } from '../utils/memberNames';
 
+const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+
 /** A member's photo and name above a line of `details`. `children` are chips at the end. */
 const MemberSummary = ({ member, thumbnailUrl, details, children }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const flag = member.homeCountry && getCountryFlag(member.homeCountry);
   const status = member.status !== 'active' && t(`moderation.statuses.${member.status}`);
-  const detailText = [...details, status].filter(Boolean).join(' · ');
+  const detailText = [...details, status].filter(Boolean).map(preventWrapping).join(' · ');
 
   return (
     <View style={styles.summary}>

@@ -33,6 +33,7 @@ const PendingPhotoCard = ({ item: photo }) => {
   return (
     <ReviewCard
       item={photo}
+      thumbnailUrl={photo.thumbnailUrl}
       decision={decision}
       onApprove={() => saveDecision({ approved: true })}
       onReject={() => setIsReasonSheetVisible(true)}

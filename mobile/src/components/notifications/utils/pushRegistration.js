@@ -14,10 +14,6 @@ export const registerPush =
     if (!error) dispatch(deviceStateChanged({ savedPushToken: pushToken }));
   };
 
-export const registerPushOnce = () => async (dispatch, getState) => {
-  if (!selectDeviceState(getState()).wasPushRequested) await dispatch(registerPush());
-};
-
 /** Follows changes made in the system's settings. It never shows the permission prompt. */
 export const refreshPushRegistration =
   () =>

@@ -6,6 +6,7 @@ import useAccount from '../../../state/hooks/useAccount';
 import { useTimeFormat } from '../../../utils/timeFormat';
 import Avatar from '../../layout/Avatar';
 import Button from '../../layout/Button';
+import useLayoutDensity from '../../layout/hooks/useLayoutDensity';
 import useRequestFeedback from '../../layout/hooks/useRequestFeedback';
 import ListRow from '../../layout/ListRow';
 import RowGroup from '../../layout/RowGroup';
@@ -15,6 +16,7 @@ const BlockedMemberRow = ({ member }) => {
   const { t } = useTranslation();
   const { formatDate } = useTimeFormat();
   const { timeZone } = useAccount();
+  const { isCompact } = useLayoutDensity();
   const confirm = useConfirm();
   const awaitRequest = useRequestFeedback();
   const [deleteBlock, { isLoading }] = useDeleteBlockMutation();
@@ -31,7 +33,7 @@ const BlockedMemberRow = ({ member }) => {
   return (
     <RowGroup>
       <ListRow
-        leading={<Avatar size={44} />}
+        leading={!isCompact && <Avatar size={44} />}
         title={member.name}
         subtitle={formatDate(member.createdAt, timeZone)}
         trailing={

@@ -1,7 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import catalog from '../../../api/generated/catalog.json';
 import { useCreateReportMutation } from '../../../api/safetyApi';
@@ -41,6 +42,11 @@ const ReportSheet = ({ userId, name, context, isVisible, onFinish }) => {
     name: 'reason',
   });
   const { field: noteField } = useController({ control, name: 'note' });
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Above the keyboard there is room for the note and one reason only.
+  const visibleReasons = catalog.enums.ReportReason.filter(
+    (reason) => !isKeyboardVisible || reason === reasonField.value,
+  );
 
   const handleSend = handleSubmit(async ({ reason, note }) => {
     const result = await createReport({ reportedId: userId, context, reason, note: note || null });
@@ -53,7 +59,12 @@ const ReportSheet = ({ userId, name, context, isVisible, onFinish }) => {
       confirmLabel: t('common.done'),
       isNotice: true,
     });
-  });
+  }, Keyboard.dismiss);
+
+  const handleSelectReason = (reason) => {
+    Keyboard.dismiss();
+    reasonField.onChange(reason);
+  };
 
   const handleClose = async () => {
     if (isLoading || isSuccess) return;
@@ -79,13 +90,13 @@ const ReportSheet = ({ userId, name, context, isVisible, onFinish }) => {
       }
     >
       <View role="radiogroup" aria-label={t('safety.reason')} style={styles.reasons}>
-        {catalog.enums.ReportReason.map((reason) => (
+        {visibleReasons.map((reason) => (
           <OptionRow
             key={reason}
             icon={REASON_ICONS[reason]}
             title={t(`catalog.reportReasons.${reason}`)}
             isSelected={reason === reasonField.value}
-            onPress={() => reasonField.onChange(reason)}
+            onPress={() => handleSelectReason(reason)}
             style={styles.reason}
           />
         ))}

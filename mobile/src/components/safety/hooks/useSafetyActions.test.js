@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { fakeServer } from '../../../../testing/fakeServer';
 import {
@@ -9,6 +9,7 @@ import {
   pressControl,
 } from '../../../../testing/interactions';
 import { renderWithProviders } from '../../../../testing/renderWithProviders';
+import Button from '../../layout/Button';
 import useSafetyActions from './useSafetyActions';
 
 const NOTE_LABEL = 'Details (optional)';
@@ -19,7 +20,7 @@ const startAction = async (actionName) => {
   const onResult = jest.fn();
   const Trigger = () => {
     const actions = useSafetyActions();
-    return <Button title="Start" onPress={() => actions[actionName](SUBJECT).then(onResult)} />;
+    return <Button label="Start" onPress={() => actions[actionName](SUBJECT).then(onResult)} />;
   };
   await renderWithProviders(<Trigger />);
   await pressButton('Start');
@@ -31,6 +32,11 @@ const sendScamReport = async (note) => {
   await enterText(NOTE_LABEL, note);
   await pressButton('Send report');
 };
+
+const setKeyboardVisible = (isVisible) =>
+  useKeyboardState.mockImplementation((select) => select({ isVisible }));
+
+beforeEach(() => setKeyboardVisible(false));
 
 describe('reportMember', () => {
   beforeEach(() => fakeServer.respond('POST /reports'));
@@ -88,6 +94,16 @@ describe('reportMember', () => {
 
     expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Asked for money');
+  });
+
+  test('leaves only the chosen reason above the keyboard', async () => {
+    await startAction('reportMember');
+    await pressControl('radio', 'Scam');
+
+    setKeyboardVisible(true);
+    await enterText(NOTE_LABEL, 'Asked for money');
+
+    expect(screen.getByRole('radio')).toHaveTextContent('Scam');
   });
 
   test('asks before discarding a typed note', async () => {

@@ -8,6 +8,7 @@ import { useTimeFormat } from '../../../utils/timeFormat';
 import { getMinuteOfDay } from '../../../utils/timeZones';
 import AppText from '../../layout/AppText';
 import Card from '../../layout/Card';
+import FieldError from '../../layout/FieldError';
 import HoursBar from '../../profile/components/HoursBar';
 import FieldFrame from '../../profileForm/components/FieldFrame';
 
@@ -29,7 +30,7 @@ const ActiveHoursEditor = ({ value, timeZone, error, onChange }) => {
   });
 
   return (
-    <FieldFrame label={t('settings.activeHours')} error={error}>
+    <FieldFrame label={t('settings.activeHours')}>
       <Card style={styles.card}>
         <HoursBar
           name={formatMinuteRange(value)}
@@ -40,6 +41,7 @@ const ActiveHoursEditor = ({ value, timeZone, error, onChange }) => {
         />
         <DateTimeField label={t('settings.hoursStart')} {...getFieldProps('startMinute')} />
         <DateTimeField label={t('settings.hoursEnd')} {...getFieldProps('endMinute')} />
+        <FieldError message={error} />
         <AppText variant="small" color="textMuted">
           {t('settings.activeHoursHint')}
         </AppText>

@@ -7,6 +7,7 @@ import useAccount from '../../../state/hooks/useAccount';
 import { useStyles } from '../../../theme';
 import AppText from '../../layout/AppText';
 import Chip from '../../layout/Chip';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import VerifiedBadge from '../../layout/VerifiedBadge';
 import OwnAvatar from './OwnAvatar';
 
@@ -15,14 +16,19 @@ const ProfileSummary = () => {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const { profile, tier } = useAccount();
+  const isCompact = useIsCompactLayout();
   const planName = t('settings.plan', { tier: t(`catalog.tiers.${tier}`) });
 
   return (
     <View style={styles.summary}>
-      <OwnAvatar size={92} />
+      <OwnAvatar size={isCompact ? 76 : 92} />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
-          <AppText role="heading" variant="display" style={styles.name}>
+          <AppText
+            role="heading"
+            variant="title"
+            style={[styles.name, !isCompact && styles.largeName]}
+          >
             {t('common.nameAndAge', { name: profile.name, age: profile.age })}
           </AppText>
           {profile.verified && <VerifiedBadge size={22} />}
@@ -49,9 +55,10 @@ const createStyles = ({ spacing }) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.lg,
-      paddingTop: spacing.lg,
+      paddingTop: spacing.sm,
     },
     texts: { flex: 1, alignItems: 'flex-start', paddingTop: spacing.xs },
     nameRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-    name: { flexShrink: 1, fontSize: 24, lineHeight: 31 },
+    name: { flexShrink: 1, minWidth: 0, fontWeight: '800' },
+    largeName: { fontSize: 24, lineHeight: 31 },
   });

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../../theme';
-import VerifiedBadge from '../../layout/VerifiedBadge';
+import Icon from '../../layout/Icon';
 import OwnAvatar from '../../settings/components/OwnAvatar';
+import { STATUS_ICONS } from '../utils/statusIcons';
 
-/** An illustration: the member's main photo with the badge, inside two tinted circles. */
-const BadgedPortrait = ({ size }) => {
+/** An illustration: the member's main photo with the icon of `status`, inside two tinted circles. */
+const BadgedPortrait = ({ size, status }) => {
   const styles = useStyles(createStyles);
 
   return (
@@ -14,7 +15,9 @@ const BadgedPortrait = ({ size }) => {
       <View style={[styles.circle, styles.innerCircle]} />
       <View>
         <OwnAvatar size={size * 0.66} />
-        <VerifiedBadge size={size * 0.22} style={styles.badge} />
+        <View style={[styles.badge, { width: size * 0.24 }]}>
+          <Icon size={size * 0.22} {...STATUS_ICONS[status]} />
+        </View>
       </View>
     </View>
   );
@@ -33,6 +36,8 @@ const createStyles = ({ colors, radii }) =>
       end: -4,
       bottom: -4,
       aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
       borderRadius: radii.full,
       backgroundColor: colors.surface,
     },

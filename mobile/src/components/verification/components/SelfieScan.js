@@ -55,7 +55,7 @@ const SelfieScan = ({ onCameraError, onSubmitted }) => {
         </View>
       )}
       <Button
-        label={t('verification.startScan')}
+        label={t(phase === 'ready' ? 'verification.startScan' : 'verification.scanning')}
         icon="scan"
         disabled={!isCameraReady}
         isBusy={phase !== 'ready'}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../../theme';
 import AppText from '../../layout/AppText';
 import Button from '../../layout/Button';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import ListRow from '../../layout/ListRow';
 import RowGroup from '../../layout/RowGroup';
 import BadgedPortrait from './BadgedPortrait';
@@ -18,12 +19,12 @@ const STEP_ICONS = {
 const VerificationIntro = ({ onAgree }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
       <View style={styles.explanation}>
-        <BadgedPortrait size={Math.round(height / 4)} />
+        <BadgedPortrait size={isCompact ? 104 : 212} status="verified" />
         <View style={styles.heading}>
           <AppText role="heading" variant="display" isCentered>
             {t('verification.none.title')}

@@ -9,6 +9,10 @@ import { hasEnoughApprovedPhotos } from '../../safety/utils/accountVisibility';
 import BadgedPortrait from './BadgedPortrait';
 import VerificationIntro from './VerificationIntro';
 
+const StatusPortrait = ({ size }) => (
+  <BadgedPortrait size={size} status={useAccount().profile.verificationStatus} />
+);
+
 /** The member's verification status, with the action that follows from it. */
 const VerificationOverview = ({ onStart }) => {
   const { t } = useTranslation();
@@ -21,13 +25,9 @@ const VerificationOverview = ({ onStart }) => {
   const handleEditProfile = () => navigation.navigate('EditProfile');
 
   if (status === 'verified' || status === 'pending') {
-    const illustrationProps =
-      status === 'verified'
-        ? { Illustration: BadgedPortrait }
-        : { icon: 'hourglass', tone: 'premium' };
     return (
       <EmptyState
-        {...illustrationProps}
+        Illustration={StatusPortrait}
         title={title}
         message={t(`verification.${status}.message`)}
         actionLabel={t('common.done')}
@@ -49,8 +49,7 @@ const VerificationOverview = ({ onStart }) => {
   if (status === 'failed') {
     return (
       <EmptyState
-        icon="person-circle"
-        tone="warning"
+        Illustration={StatusPortrait}
         title={title}
         message={t('verification.failed.message')}
         actionLabel={t('verification.tryAgain')}

@@ -4,12 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../layout/Icon';
 import ListRow from '../../layout/ListRow';
 import RowGroup from '../../layout/RowGroup';
-
-const STATUS_ICONS = {
-  none: { name: 'shield-checkmark', color: 'verified' },
-  pending: { name: 'hourglass', color: 'premiumText' },
-  failed: { name: 'alert-circle', color: 'warning' },
-};
+import { STATUS_ICONS } from '../utils/statusIcons';
 
 /** The Profile tab's link to Verification. A verified member has the badge instead. */
 const VerificationRow = ({ status }) => {
