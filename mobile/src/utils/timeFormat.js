@@ -129,7 +129,6 @@ export const createTimeFormat = (i18n) => {
     formatDay,
     formatDuration,
     formatHour,
-    formatMinuteOfDay,
     formatMinuteRange,
     formatNumber,
     formatRelativeTime,

@@ -33,7 +33,7 @@ const FeedScreen = () => {
   };
 
   return (
-    <Screen header={<FeedHeader />} isPadded={false}>
+    <Screen header={<FeedHeader />} isPadded={false} contentStyle={styles.content}>
       <AccountStatusBanner style={styles.banner} />
       <SwipeDeck profiles={items} fallback={renderFallback()} />
     </Screen>
@@ -43,5 +43,7 @@ const FeedScreen = () => {
 export default FeedScreen;
 
 const styles = StyleSheet.create({
+  // A dragged card passes over the header.
+  content: { zIndex: 2 },
   banner: { marginHorizontal: 16, marginBottom: 8 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,10 +6,11 @@ import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useToast } from '../../context/ToastContext';
 import { getCountryName, getLanguageName } from '../../i18n/displayNames';
 import { dismissCelebration, selectMatchToCelebrate } from '../../state/celebrationsSlice';
 import useAccount from '../../state/hooks/useAccount';
-import useLayoutDensity from '../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import AppText from '../layout/AppText';
 import Button from '../layout/Button';
 import Chip from '../layout/Chip';
@@ -18,22 +20,25 @@ import useLocalTime from '../profile/hooks/useLocalTime';
 import buildOwnPublicProfile from '../profile/utils/buildOwnPublicProfile';
 import MatchPhotos from './components/MatchPhotos';
 
-/** @param {{route: {params: {match: import('../../api/generated/schema').MatchSummary}}}} props */
-const MatchScreen = ({ navigation, route }) => {
-  const { id, conversationId, profile } = route.params.match;
+const MatchScreen = () => {
+  const navigation = useNavigation();
+  /** @type {import('../../api/generated/schema').MatchSummary} */
+  const { id, conversationId, profile } = useRoute().params.match;
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const showToast = useToast();
   const account = useAccount();
-  const { isCompact } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
   const { clock, iconName } = useLocalTime(profile.timeZone);
   const isDismissed = useSelector(selectMatchToCelebrate)?.id !== id;
   useAnnouncement(t('match.title'));
 
   useEffect(() => {
     Keyboard.dismiss();
+    showToast(null);
     notificationAsync(NotificationFeedbackType.Success);
     return navigation.addListener('beforeRemove', () => dispatch(dismissCelebration(id)));
-  }, [dispatch, id, navigation]);
+  }, [dispatch, id, navigation, showToast]);
 
   // The other member can end the match while this screen is open.
   useEffect(() => {

@@ -8,6 +8,7 @@ import { useTimeFormat } from '../../utils/timeFormat';
 import Chip from '../layout/Chip';
 import EmptyState from '../layout/EmptyState';
 import ErrorState from '../layout/ErrorState';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
 import TileGridSkeleton from '../profile/components/TileGridSkeleton';
@@ -16,6 +17,7 @@ import PickGrid from './components/PickGrid';
 const PicksScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const now = useServerNow();
   const { formatTimeUntil } = useTimeFormat();
   const { items, totalCount, refreshesAt, isLoading, error, refetch } = usePicks();
@@ -52,13 +54,19 @@ const PicksScreen = () => {
     );
   };
 
-  const countdown = totalCount > 0 && !hasExpired && (
-    <Chip
-      variant="premiumTinted"
-      icon="time-outline"
-      label={t('picks.refreshesIn', { duration: formatTimeUntil(refreshesAt, now) })}
-    />
-  );
+  const renderCountdown = () => {
+    const duration = formatTimeUntil(refreshesAt, now);
+    const label = t('picks.refreshesIn', { duration });
+    return (
+      <Chip
+        accessible
+        aria-label={label}
+        variant="premiumTinted"
+        icon="time-outline"
+        label={isCompact ? duration : label}
+      />
+    );
+  };
 
   return (
     <Screen
@@ -68,7 +76,7 @@ const PicksScreen = () => {
           isLarge
           title={t('picks.title')}
           subtitle={items.length > 0 && t('picks.subtitle', { count: totalCount })}
-          trailing={countdown}
+          trailing={totalCount > 0 && !hasExpired && renderCountdown()}
         />
       }
     >

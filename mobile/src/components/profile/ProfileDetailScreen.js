@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,12 +12,13 @@ import SkeletonGroup from '../layout/SkeletonGroup';
 import ProfileDetailContent from './components/ProfileDetailContent';
 import useProfileDetail from './hooks/useProfileDetail';
 
-const ProfileDetailScreen = ({ navigation, route }) => {
+const ProfileDetailScreen = () => {
+  const navigation = useNavigation();
+  const { userId } = useRoute().params;
   const { t } = useTranslation();
   const { radii } = useTheme();
-  const { profile, incomingLike, canSwipe, isUnavailable, error, refetch } = useProfileDetail(
-    route.params.userId,
-  );
+  const { profile, incomingLike, canSwipe, isUnavailable, error, refetch } =
+    useProfileDetail(userId);
 
   if (profile) {
     return (

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useConfirm } from '../../context/DialogContext';
 import useAccount from '../../state/hooks/useAccount';
 import { useStyles } from '../../theme';
-import useLayoutDensity from '../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import AppText from '../layout/AppText';
 import Button from '../layout/Button';
 import Chip from '../layout/Chip';
@@ -19,12 +20,13 @@ import BoostDial from './components/BoostDial';
 import useBoostActivation from './hooks/useBoostActivation';
 import useBoostCountdown, { BOOST_DURATION_MS } from './hooks/useBoostCountdown';
 
-const BoostScreen = ({ navigation }) => {
+const BoostScreen = () => {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const confirm = useConfirm();
   const account = useAccount();
-  const { isCompact } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
   const { isActive, remainingMs, countdownText, queuedCount } = useBoostCountdown();
   const { activateBoost, isActivating } = useBoostActivation();
   const balance = account.allowance.boostBalance;

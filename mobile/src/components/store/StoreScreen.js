@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../layout/Banner';
@@ -13,9 +14,10 @@ import ReasonBanner from './components/ReasonBanner';
 import useProductPrices from './hooks/useProductPrices';
 import usePurchases from './hooks/usePurchases';
 
-/** `route.params.reason` is what the member lacked: likes, priorityLikes, boosts or seeLikes. */
-const StoreScreen = ({ navigation, route }) => {
-  const reason = route.params?.reason;
+/** The route's `reason` is what the member lacked: likes, priorityLikes, boosts or seeLikes. */
+const StoreScreen = () => {
+  const navigation = useNavigation();
+  const reason = useRoute().params?.reason;
   const { t } = useTranslation();
   const { prices, reloadPrices } = useProductPrices();
   const {

@@ -7,15 +7,16 @@ import catalog from '../../../api/generated/catalog.json';
 import { getLanguageName } from '../../../i18n/displayNames';
 import useAccount from '../../../state/hooks/useAccount';
 import { likeCommentRemoved, selectLikeComment } from '../../../state/likeCommentsSlice';
+import { useStyles } from '../../../theme';
 import { countCodePoints } from '../../../utils/text';
 import AppText from '../../layout/AppText';
 import Avatar from '../../layout/Avatar';
 import Button from '../../layout/Button';
 import useConfirmDiscard from '../../layout/hooks/useConfirmDiscard';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import IconButton from '../../layout/IconButton';
 import Sheet from '../../layout/Sheet';
 import TextField from '../../layout/TextField';
-import { useStyles } from '../../../theme';
 import ProfileName from '../../profile/components/ProfileName';
 
 const MAX_COMMENT_LENGTH = catalog.limits.LikeRequest.comment.maxLength;
@@ -26,6 +27,8 @@ const CommentSheet = ({ profile, onSubmit, onClose }) => {
   const styles = useStyles(createStyles);
   const dispatch = useDispatch();
   const confirmDiscard = useConfirmDiscard();
+  // On a short screen, the keyboard leaves room only for the field and its buttons.
+  const isCompact = useIsCompactLayout();
   const { language } = useAccount();
   const savedComment = useSelector((state) => selectLikeComment(state, profile?.userId));
   const [comment, setComment] = useState('');
@@ -82,20 +85,22 @@ const CommentSheet = ({ profile, onSubmit, onClose }) => {
         </View>
       }
     >
-      <View style={styles.row}>
-        <Avatar url={recipient.photos[0]?.thumbnailUrl} size={48} />
-        <View style={styles.fill}>
-          <ProfileName profile={recipient} variant="button" />
-          {recipient.language !== language && (
-            <AppText variant="small" color="textMuted">
-              {t('feed.readsIn', {
-                name: recipient.name,
-                language: getLanguageName(recipient.language),
-              })}
-            </AppText>
-          )}
+      {!isCompact && (
+        <View style={styles.row}>
+          <Avatar url={recipient.photos[0]?.thumbnailUrl} size={48} />
+          <View style={styles.fill}>
+            <ProfileName profile={recipient} variant="button" />
+            {recipient.language !== language && (
+              <AppText variant="small" color="textMuted">
+                {t('feed.readsIn', {
+                  name: recipient.name,
+                  language: getLanguageName(recipient.language),
+                })}
+              </AppText>
+            )}
+          </View>
         </View>
-      </View>
+      )}
       <TextField
         label={t('feed.commentLabel')}
         isLabelHidden

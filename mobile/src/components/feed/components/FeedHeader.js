@@ -6,14 +6,14 @@ import { useStyles } from '../../../theme';
 import AppText from '../../layout/AppText';
 import IconButton from '../../layout/IconButton';
 import Logo from '../../layout/Logo';
-import useLayoutDensity from '../../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import BoostIndicator from './BoostIndicator';
 
 const FeedHeader = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { isCompact } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
 
   return (
     <View style={[styles.header, isCompact && styles.compactHeader]}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getCountryLabel } from '../../../i18n/displayNames';
 import { useStyles } from '../../../theme';
@@ -12,9 +12,14 @@ import PhotoScrim from '../../profile/components/PhotoScrim';
 import ProfileName from '../../profile/components/ProfileName';
 import useLocalTime from '../../profile/hooks/useLocalTime';
 import TranslatedText from '../../translation/TranslatedText';
-import useLayoutDensity from '../../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
+import useLayoutSize from '../../layout/hooks/useLayoutSize';
 import CommentButton from './CommentButton';
 import PhotoPager from './PhotoPager';
+
+const MAX_LARGE_NAME_LENGTH = 14;
+// Below this height the text and interests would leave no room for the photo.
+const MIN_DETAILED_CARD_HEIGHT = 280;
 
 /**
  * A member's card, which fills its parent. Without `onOpenProfile` and `onComment` it is a preview.
@@ -30,7 +35,10 @@ const ProfileCard = ({
 }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isCompact, isMinimal } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
+  const { fontScale } = useWindowDimensions();
+  const [{ height }, handleLayout] = useLayoutSize();
+  const isMinimal = height > 0 && height / fontScale < MIN_DETAILED_CARD_HEIGHT;
   const { userId, name, age } = profile;
   const { clock, difference, iconName } = useLocalTime(profile.timeZone);
 
@@ -45,50 +53,51 @@ const ProfileCard = ({
   const nameLine = (
     <ProfileName
       profile={profile}
-      variant={isCompact ? 'title' : 'display'}
+      variant={isCompact || name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
       color="onFill"
       numberOfLines={3}
     />
   );
 
   return (
-    <View style={[styles.card, style]}>
-      <View style={[styles.photoArea, isCompact && styles.compactPadding]}>
+    <View onLayout={handleLayout} style={[styles.card, style]}>
+      <View style={styles.photoArea}>
         <PhotoPager profile={profile} shouldIgnorePress={shouldIgnorePress} />
-        <PhotoScrim height={isCompact ? 104 : 140} />
-        <View style={styles.identity}>
-          {onOpenProfile ? (
-            <AppPressable
-              aria-label={t('feed.viewProfile', { name, age })}
-              accessibilityHint={profile.verified ? t('common.verified') : undefined}
-              onPress={handleOpenProfile}
-              style={styles.nameButton}
-            >
-              {nameLine}
-            </AppPressable>
-          ) : (
-            nameLine
-          )}
-          <View style={styles.location}>
-            <AppText variant={isCompact ? 'smallStrong' : 'bodyStrong'} color="onFill">
-              {getCountryLabel(profile.homeCountry)}
-            </AppText>
-            <Chip
-              variant="overlay"
-              icon={iconName}
-              label={isCompact ? difference : `${difference} · ${clock}`}
-              style={styles.timeChip}
-            />
+        <PhotoScrim style={[styles.caption, isCompact && styles.compactCaption]}>
+          <View style={styles.identity}>
+            {onOpenProfile ? (
+              <AppPressable
+                aria-label={t('feed.viewProfile', { name, age })}
+                accessibilityHint={profile.verified ? t('common.verified') : undefined}
+                onPress={handleOpenProfile}
+                style={styles.nameButton}
+              >
+                {nameLine}
+              </AppPressable>
+            ) : (
+              nameLine
+            )}
+            <View style={styles.location}>
+              <AppText variant={isCompact ? 'smallStrong' : 'bodyStrong'} color="onFill">
+                {getCountryLabel(profile.homeCountry)}
+              </AppText>
+              <Chip
+                variant="overlay"
+                icon={iconName}
+                label={isCompact ? difference : `${difference} · ${clock}`}
+                style={styles.timeChip}
+              />
+            </View>
           </View>
-        </View>
-        {onComment && <CommentButton userId={userId} onPress={handleComment} />}
+          {onComment && <CommentButton userId={userId} onPress={handleComment} />}
+        </PhotoScrim>
       </View>
 
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={handleOpenProfile}
-        style={[styles.details, isCompact && [styles.compactPadding, styles.compactDetails]]}
+        style={[styles.details, isCompact && styles.compactDetails]}
       >
         <IntentChips profile={profile} hasIcons={!isCompact} />
         {!isMinimal && (
@@ -119,14 +128,15 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       backgroundColor: colors.surface,
       ...shadows.card,
     },
-    photoArea: {
-      flex: 1,
+    photoArea: { flex: 1, justifyContent: 'flex-end' },
+    caption: {
       flexDirection: 'row',
       alignItems: 'flex-end',
       gap: spacing.sm,
       paddingHorizontal: 18,
-      paddingVertical: 14,
+      paddingBottom: 14,
     },
+    compactCaption: { paddingHorizontal: 14, paddingBottom: 10 },
     identity: { flex: 1, alignItems: 'flex-start', gap: 2, pointerEvents: 'box-none' },
     nameButton: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
     location: {
@@ -140,7 +150,6 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
     },
     timeChip: { minHeight: 24, paddingVertical: 2 },
     details: { gap: spacing.sm, paddingHorizontal: 18, paddingVertical: 15 },
-    compactPadding: { paddingHorizontal: 14, paddingVertical: 10 },
-    compactDetails: { gap: 6 },
+    compactDetails: { gap: 6, paddingHorizontal: 14, paddingVertical: 10 },
     distanceText: { fontSize: 15, lineHeight: 21 },
   });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import useIsRightToLeft from '../../../i18n/useIsRightToLeft';
 import { useStyles } from '../../../theme';
 import IconButton from '../../layout/IconButton';
-import useLayoutDensity from '../../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import { SWIPE_ACTIONS } from '../utils/swipeActions';
 
 const DIAMETERS = { primary: 68, secondary: 56 };
@@ -14,7 +14,7 @@ const COMPACT_DIAMETERS = { primary: 54, secondary: 46 };
 const SwipeButtons = ({ onSwipe }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isCompact } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
   const diameters = isCompact ? COMPACT_DIAMETERS : DIAMETERS;
   // A pass is a swipe to the left in every language, so its button stays on that side.
   const flexDirection = useIsRightToLeft() ? 'row-reverse' : 'row';

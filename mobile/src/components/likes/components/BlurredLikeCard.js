@@ -32,7 +32,7 @@ const BlurredLikeCard = ({ like: { preview, priority }, onPress }) => {
         <BlurView
           blurTarget={blurTargetRef}
           blurMethod="dimezisBlurViewSdk31Plus"
-          intensity={36}
+          intensity={55}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.content}>

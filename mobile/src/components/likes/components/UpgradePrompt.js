@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import useLayoutDensity from '../../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import AppText from '../../layout/AppText';
 import Button from '../../layout/Button';
 import Card from '../../layout/Card';
 
 const UpgradePrompt = ({ onUpgrade }) => {
   const { t } = useTranslation();
-  const { isCompact } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>

@@ -3,19 +3,26 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import navigationRef from '../../../navigation/navigationRef';
 import { dismissCelebration, selectMatchToCelebrate } from '../../../state/celebrationsSlice';
-import { selectOpenConversationId } from '../../../state/conversations/conversationsSlice';
 
-/** Opens the Match screen for each new match. It waits while the member is in a chat. */
+const UNINTERRUPTIBLE_ROUTES = ['Chat', 'Match', 'Store', 'Verification'];
+
+/** Opens the Match screen for each new match, once the member is not writing, paying or filming. */
 const useMatchListener = () => {
   const dispatch = useDispatch();
   const match = useSelector(selectMatchToCelebrate);
-  const openConversationId = useSelector(selectOpenConversationId);
 
   useEffect(() => {
-    if (!match) return;
-    if (!openConversationId) navigationRef.navigate('Match', { match });
-    else if (openConversationId === match.conversationId) dispatch(dismissCelebration(match.id));
-  }, [dispatch, match, openConversationId]);
+    if (!match) return undefined;
+
+    const showMatch = () => {
+      const { name, params } = navigationRef.getCurrentRoute();
+      if (params?.conversationId === match.conversationId) dispatch(dismissCelebration(match.id));
+      else if (!UNINTERRUPTIBLE_ROUTES.includes(name)) navigationRef.navigate('Match', { match });
+    };
+
+    showMatch();
+    return navigationRef.addListener('state', showMatch);
+  }, [dispatch, match]);
 };
 
 export default useMatchListener;

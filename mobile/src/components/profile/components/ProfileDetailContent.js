@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,7 +7,7 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getCountryLabel, getLanguageName } from '../../../i18n/displayNames';
-import { useStyles } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 import CommentButton from '../../feed/components/CommentButton';
 import CommentSheet from '../../feed/components/CommentSheet';
 import SwipeButtons from '../../feed/components/SwipeButtons';
@@ -21,7 +22,7 @@ import ProfileName from './ProfileName';
 import ProfilePhoto from './ProfilePhoto';
 import ProfileTopBar from './ProfileTopBar';
 
-const FIRST_PHOTO_HEIGHT_RATIO = 0.44;
+const FIRST_PHOTO_HEIGHT_RATIO = 0.38;
 const SWIPE_BAR_HEIGHT = 84;
 
 /**
@@ -33,6 +34,7 @@ const SWIPE_BAR_HEIGHT = 84;
 const ProfileDetailContent = ({ profile, incomingLike, canSwipe }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const photoHeight = useWindowDimensions().height * FIRST_PHOTO_HEIGHT_RATIO;
@@ -99,7 +101,12 @@ const ProfileDetailContent = ({ profile, incomingLike, canSwipe }) => {
         </View>
       </Animated.ScrollView>
       {canSwipe && (
-        <View style={[styles.swipeBar, { bottom: insets.bottom }]}>
+        <View style={[styles.swipeBar, { paddingBottom: insets.bottom }]}>
+          <LinearGradient
+            colors={[`${colors.screenBackground}00`, colors.screenBackground]}
+            locations={[0, 0.7]}
+            style={[StyleSheet.absoluteFill, styles.fade]}
+          />
           <SwipeButtons onSwipe={(action) => handleSwipe(profile, action)} />
         </View>
       )}
@@ -134,6 +141,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       columnGap: spacing.md,
     },
     commentButton: { position: 'absolute', end: spacing.gutter, bottom: radii.card + spacing.md },
-    swipeBar: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
+    fade: { pointerEvents: 'none' },
+    swipeBar: { position: 'absolute', bottom: 0, start: 0, end: 0, pointerEvents: 'box-none' },
     photo: { width: '100%', aspectRatio: 4 / 5, borderRadius: radii.card },
   });

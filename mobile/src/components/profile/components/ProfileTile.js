@@ -29,11 +29,12 @@ const ProfileTile = ({ profile, style }) => {
       pressedStyle={styles.pressed}
     >
       <ProfilePhoto profile={profile} isThumbnail style={StyleSheet.absoluteFill} />
-      <PhotoScrim height={88} />
-      <ProfileName profile={profile} variant="button" color="onFill" numberOfLines={2} />
-      <AppText variant="chip" color="onFillMuted">
-        {`${getCountryFlag(homeCountry)} ${difference}`}
-      </AppText>
+      <PhotoScrim style={styles.caption}>
+        <ProfileName profile={profile} variant="button" color="onFill" numberOfLines={2} />
+        <AppText variant="chip" color="onFillMuted">
+          {`${getCountryFlag(homeCountry)} ${difference}`}
+        </AppText>
+      </PhotoScrim>
     </AppPressable>
   );
 };
@@ -41,6 +42,7 @@ const ProfileTile = ({ profile, style }) => {
 export default ProfileTile;
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'flex-end', paddingHorizontal: 12, paddingBottom: 9 },
+  tile: { justifyContent: 'flex-end' },
+  caption: { paddingHorizontal: 12, paddingBottom: 9 },
   pressed: { opacity: 0.85 },
 });

@@ -8,10 +8,12 @@ const useLocalTime = (timeZone) => {
   const account = useAccount();
   const now = useServerNow();
   const { formatClock, formatTimeDifference } = useTimeFormat();
+  // During onboarding the account has no zone of its own yet, and the only profile is the preview.
+  const viewerTimeZone = account.profile ? account.timeZone : timeZone;
 
   return {
     clock: formatClock(now, timeZone),
-    difference: formatTimeDifference(getTimeDifferenceMinutes(account.timeZone, timeZone, now)),
+    difference: formatTimeDifference(getTimeDifferenceMinutes(viewerTimeZone, timeZone, now)),
     iconName: isDaytime(now, timeZone) ? 'sunny' : 'moon',
   };
 };

@@ -1,6 +1,7 @@
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { flattenPages } from '../../../api/baseApi';
+import { flattenPages, invalidateTags } from '../../../api/baseApi';
 import { discoveryApi, useGetProfileQuery } from '../../../api/discoveryApi';
 import { selectMatches } from '../../../state/conversations/matchesCache';
 import { selectIsProfileExcluded } from '../../../state/excludedProfilesSlice';
@@ -14,6 +15,7 @@ const selectLikesQuery = discoveryApi.endpoints.listLikes.select();
  * used. `incomingLike` is that member's unanswered like, if the viewer may see it.
  */
 const useProfileDetail = (userId) => {
+  const dispatch = useDispatch();
   const { currentData: detail, error, isFetching, refetch } = useGetProfileQuery({ userId });
   const feedProfiles = flattenPages(useSelector(selectFeedQuery).data);
   const picks = flattenPages(useSelector(selectPicksQuery).data);
@@ -30,6 +32,10 @@ const useProfileDetail = (userId) => {
   const isUnavailable = error?.code === 'not_found';
   const profile = isUnavailable ? undefined : (detail ?? cachedProfile);
   const canSwipe = !isExcluded && !match && !detail?.swiped;
+
+  useEffect(() => {
+    if (isUnavailable) dispatch(invalidateTags(['Feed', 'Likes', 'Picks']));
+  }, [dispatch, isUnavailable]);
 
   return {
     profile,
