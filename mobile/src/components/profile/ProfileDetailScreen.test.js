@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildPublicProfile, buildTranslatedText } from '../../../testing/factories';
+import { fakeServer } from '../../../testing/fakeServer';
+import { pressButton } from '../../../testing/interactions';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import useLikes from '../../state/hooks/useLikes';
+import ProfileDetailScreen from './ProfileDetailScreen';
+
+const YUKI = buildPublicProfile();
+const PROFILE_ROUTE = `GET /profiles/${YUKI.userId}`;
+
+const ProfileAboveLikes = () => {
+  useLikes();
+  return <ProfileDetailScreen />;
+};
+
+const renderProfile = () =>
+  renderWithProviders(<ProfileAboveLikes />, { params: { userId: YUKI.userId } });
+
+const respondWithProfile = (overrides) =>
+  fakeServer.respond(PROFILE_ROUTE, { ...YUKI, swiped: false, ...overrides });
+
+const respondWithLike = () => {
+  const comment = buildTranslatedText({ sourceHash: 'comment', translatedText: 'Lovely photo!' });
+  const like = { id: 'like-1', priority: false, profile: YUKI, comment, scamWarning: false };
+  fakeServer.respond('GET /likes', { items: [like], nextCursor: null, totalCount: 1 });
+};
+
+test('Show original reveals the text as it was written', async () => {
+  respondWithProfile();
+  await renderProfile();
+
+  await pressButton(/Show original/);
+
+  expect(screen.getByText(YUKI.distanceText.originalText)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ startMinute: 600, endMinute: 750 }, /^2 h 30 min a day, 10:00.*12:30.* your time$/],
+  [{ startMinute: 1320, endMinute: 540 }, /^2 h a day, .* and .* your time$/],
+  [{ startMinute: 60, endMinute: 420 }, /^Your usual hours don’t overlap/],
+])('the active hours %j are summarized', async (activeHours, expected) => {
+  respondWithProfile({ timeZone: 'Europe/Madrid', activeHours });
+
+  await renderProfile();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a like is sent and closes the screen', async () => {
+  respondWithProfile();
+  fakeServer.respond('POST /likes', { match: null });
+  const { getCurrentRoute } = await renderProfile();
+
+  await pressButton('Like');
+
+  expect(getCurrentRoute().name).toBe('Tabs');
+  await waitFor(() => expect(fakeServer.getRequests('POST /likes')).toHaveLength(1));
+});
+
+test('a profile that was already swiped has no Like button', async () => {
+  respondWithProfile({ swiped: true });
+
+  await renderProfile();
+
+  await screen.findByRole('heading', { name: 'Yuki, 28' });
+  expect(screen.queryByRole('button', { name: 'Like' })).toBeNull();
+});
+
+test("the comment of that member's like is shown", async () => {
+  respondWithProfile();
+  respondWithLike();
+
+  await renderProfile();
+
+  expect(await screen.findByText('Lovely photo!')).toBeOnTheScreen();
+});
+
+test('the copy in a cached list is shown while the server is unreachable', async () => {
+  respondWithLike();
+
+  await renderProfile();
+
+  expect(await screen.findByRole('heading', { name: 'Yuki, 28' })).toBeOnTheScreen();
+});
+
+test('a hidden profile is unavailable, even with a cached copy', async () => {
+  respondWithLike();
+  fakeServer.refuse(PROFILE_ROUTE, 404, { code: 'not_found' });
+
+  await renderProfile();
+
+  expect(await screen.findByText('This profile is no longer available')).toBeOnTheScreen();
+});
