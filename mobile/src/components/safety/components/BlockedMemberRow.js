@@ -6,7 +6,7 @@ import useAccount from '../../../state/hooks/useAccount';
 import { useTimeFormat } from '../../../utils/timeFormat';
 import Avatar from '../../layout/Avatar';
 import Button from '../../layout/Button';
-import useLayoutDensity from '../../layout/hooks/useLayoutDensity';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import useRequestFeedback from '../../layout/hooks/useRequestFeedback';
 import ListRow from '../../layout/ListRow';
 import RowGroup from '../../layout/RowGroup';
@@ -16,7 +16,7 @@ const BlockedMemberRow = ({ member }) => {
   const { t } = useTranslation();
   const { formatDate } = useTimeFormat();
   const { timeZone } = useAccount();
-  const { isCompact } = useLayoutDensity();
+  const isCompact = useIsCompactLayout();
   const confirm = useConfirm();
   const awaitRequest = useRequestFeedback();
   const [deleteBlock, { isLoading }] = useDeleteBlockMutation();
