@@ -1,12 +1,20 @@
 """The Socket.IO server. Redis carries its events between the API processes and from the worker."""
 
+import asyncio
 import logging
+from collections.abc import AsyncIterator
 from uuid import UUID
 
 import socketio
+from redis import RedisError
+from redis.asyncio import Redis
 from redis.asyncio.connection import parse_url
 
 from app.config import Settings
+
+logger = logging.getLogger(__name__)
+
+RESUBSCRIBE_DELAY_SECONDS = 1
 
 # At lower levels the libraries log every packet, with its token or message text.
 _library_logger = logging.getLogger("socketio")
@@ -15,6 +23,9 @@ _library_logger.setLevel(logging.ERROR)
 
 class _DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
     async def close_room(self, room: str, namespace: str) -> None:
+        await self.disconnect_local_sockets(room, namespace)
+
+    async def disconnect_local_sockets(self, room: str | None = None, namespace: str = "/") -> None:
         for socket_id, _ in list(self.get_participants(namespace, room)):
             await self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
@@ -24,6 +35,29 @@ class _ClientManager(socketio.AsyncRedisManager, _DisconnectingManager):  # type
 
     The Redis manager broadcasts `close_room`, and each process passes it to the next base class.
     """
+
+    async def _listen(self) -> AsyncIterator[bytes]:
+        """Yield the published events. This is the hook that `AsyncPubSubManager` documents.
+
+        Redis does not replay events, so a process that has missed some disconnects its sockets.
+        Each app then authenticates again and catches up.
+        """
+        has_missed_events = False
+        while True:
+            try:
+                async with (
+                    Redis.from_url(self.redis_url, **self.redis_options) as redis,
+                    redis.pubsub(ignore_subscribe_messages=True) as subscription,
+                ):
+                    await subscription.subscribe(self.channel)
+                    if has_missed_events:
+                        await self.disconnect_local_sockets()
+                    async for message in subscription.listen():
+                        yield message["data"]
+            except RedisError:
+                logger.warning("The subscription to socket events is interrupted")
+                has_missed_events = True
+                await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
 
 def get_user_room(user_id: UUID) -> str:

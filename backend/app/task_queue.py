@@ -19,6 +19,9 @@ class TaskQueue:
         self.celery.conf.update(
             broker_connection_max_retries=None,
             broker_transport_options={
+                # Pending work is a row, so redelivery is not needed. With it, a worker that holds
+                # an unacknowledged task exits when Redis goes down (kombu 5.7).
+                "ack_emulation": False,
                 "max_retries": 0,
                 "socket_connect_timeout": timeout_seconds,
                 "socket_timeout": timeout_seconds,

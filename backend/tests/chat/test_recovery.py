@@ -11,6 +11,7 @@ from redis import RedisError
 from app.clock import get_now
 from app.services import translation_jobs
 from app.task_names import TaskName
+from dev.local_servers import wait_until
 
 
 @pytest.fixture
@@ -165,3 +166,17 @@ async def test_resend_after_database_connections_are_cut_stores_one_message(
     ack = await socket.call("message:send", payload)
 
     assert await list_messages(yuki) == [ack["message"]]
+
+
+async def test_socket_is_closed_after_its_process_has_missed_events(yuki, connect_socket, runtime):
+    socket = await connect_socket(yuki)
+    database_number = str((await runtime.redis.client_info())["db"])
+
+    async def list_own_subscribers():
+        subscribers = await runtime.redis.client_list("pubsub")
+        return [subscriber for subscriber in subscribers if subscriber["db"] == database_number]
+
+    for subscriber in await wait_until(list_own_subscribers):
+        await runtime.redis.client_kill_filter(subscriber["id"])
+
+    assert await socket.wait_for_event("disconnect") == "server disconnect"
