@@ -21,7 +21,7 @@ import { NOTIFICATION_KINDS } from './utils/notificationKinds';
 const SettingRow = ({ value, screenName, ...rowProps }) => {
   const navigation = useNavigation();
   // Beside the title, the value would leave too little width on a small screen or with large text.
-  const valueProps = useIsCompactLayout().isCompact ? { subtitle: value } : { value };
+  const valueProps = useIsCompactLayout() ? { subtitle: value } : { value };
   return <ListRow onPress={() => navigation.navigate(screenName)} {...valueProps} {...rowProps} />;
 };
 
