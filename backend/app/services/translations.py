@@ -55,7 +55,8 @@ def _build_upsert(**overrides: object) -> Executable:
 
     It locks each row, so either it returns the worker's result or the worker sees the subscriber.
     """
-    statement = insert(Translation)
+    # The ORM's bulk mode would copy the statement on every execution.
+    statement = insert(Translation).execution_options(dml_strategy="raw")
     new_row = statement.excluded
     values = {
         "subscriber_ids": func.array_cat(
