@@ -1,17 +1,21 @@
 """Field types that several request bodies share. Lengths count Unicode code points."""
 
+import re
 import unicodedata
 from collections.abc import Collection
 from typing import Annotated, TypeVar
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, StringConstraints, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, StringConstraints, WithJsonSchema
 from pydantic_core import PydanticCustomError
 from typing_extensions import TypeAliasType
 
 from app.catalog import COUNTRIES, INTERESTS, LANGUAGES
 
 ValueT = TypeVar("ValueT")
+
+# An unclosed embedding, override or isolate would reorder the text after it, such as an age.
+_DIRECTION_CONTROL_PATTERN = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
 
 
 def _build_membership_validator(values: Collection[str], kind: str) -> AfterValidator:
@@ -39,10 +43,14 @@ def _reject_blank(text: str) -> str:
 
 
 def _normalize_single_line(text: str) -> str:
-    line = " ".join(text.split())
+    line = " ".join(_DIRECTION_CONTROL_PATTERN.sub("", text).split())
     if any(unicodedata.category(character) == "Cc" for character in line):
         raise PydanticCustomError("invalid_character", "Text contains a control character")
     return line
+
+
+def _convert_empty_to_none(value: object) -> object:
+    return None if value == "" else value
 
 
 def _remove_duplicates(values: list[ValueT]) -> list[ValueT]:
@@ -82,4 +90,5 @@ Trimmed = StringConstraints(strip_whitespace=True)
 WithoutNul = AfterValidator(_reject_nul)
 SingleLine = AfterValidator(_normalize_single_line)
 NotBlank = AfterValidator(_reject_blank)
+EmptyAsNone = BeforeValidator(_convert_empty_to_none)
 Unique = AfterValidator(_remove_duplicates)

@@ -6,14 +6,16 @@ from pydantic import Field
 
 from app.models.enums import ReportContext, ReportReason
 from app.schemas.base import Schema
-from app.schemas.fields import NotBlank, Trimmed, WithoutNul
+from app.schemas.fields import EmptyAsNone, NotBlank, Trimmed, WithoutNul
+
+Note = Annotated[str, Trimmed, Field(max_length=500), WithoutNul, NotBlank]
 
 
 class ReportRequest(Schema):
     reported_id: UUID
     context: ReportContext
     reason: ReportReason
-    note: Annotated[str, Trimmed, Field(max_length=500), WithoutNul, NotBlank] | None = None
+    note: Annotated[Note | None, EmptyAsNone] = None
 
 
 class BlockRequest(Schema):

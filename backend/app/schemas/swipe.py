@@ -4,10 +4,12 @@ from uuid import UUID
 from pydantic import Field
 
 from app.schemas.base import Page, Schema
-from app.schemas.fields import NotBlank, Trimmed, WithoutNul
+from app.schemas.fields import EmptyAsNone, NotBlank, Trimmed, WithoutNul
 from app.schemas.match import MatchSummary
 from app.schemas.profile import PublicProfile
 from app.schemas.translation import TranslatedText
+
+Comment = Annotated[str, Trimmed, Field(max_length=200), WithoutNul, NotBlank]
 
 
 class PassRequest(Schema):
@@ -16,7 +18,7 @@ class PassRequest(Schema):
 
 class LikeRequest(Schema):
     to_user_id: UUID
-    comment: Annotated[str, Trimmed, Field(max_length=200), WithoutNul, NotBlank] | None = None
+    comment: Annotated[Comment | None, EmptyAsNone] = None
     priority: bool = False
 
 

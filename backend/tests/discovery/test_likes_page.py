@@ -62,6 +62,15 @@ async def test_comment_is_translated_for_paying_member(create_member, run_tasks)
     assert like["comment"]["translatedText"] == "[ja] Hola"
 
 
+async def test_empty_comment_counts_as_no_comment(create_member):
+    viewer = await create_member(tier="plus")
+    await send_like(await create_member(), viewer, comment="")
+
+    [like] = (await get_json(viewer, "/likes"))["items"]
+
+    assert like["comment"] is None
+
+
 async def test_comment_with_markup_is_shown_as_typed(create_member):
     viewer = await create_member(tier="plus")
 

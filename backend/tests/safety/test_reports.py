@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.moderation import post_report
-from tests.support.requests import list_items
+from tests.support.requests import get_json, list_items
 
 
 @pytest.fixture
@@ -57,6 +57,12 @@ async def test_note_is_limited_to_500_code_points(reporter, reported, length, ex
     response = await post_report(reporter, reported, note="🌷" * length)
 
     assert response.status_code == expected_status
+
+
+async def test_empty_note_counts_as_no_note(reported, report_member, moderator):
+    report = await get_json(moderator, await report_member(reported, note=""))
+
+    assert report["note"] is None
 
 
 async def test_reports_are_rate_limited(reporter, create_member, settings, monkeypatch):
