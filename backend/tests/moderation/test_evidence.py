@@ -155,6 +155,18 @@ async def test_evidence_lists_earlier_reports(reported, sanction_member, report_
     assert [earlier["action"] for earlier in report["earlierReports"]] == ["warn"]
 
 
+async def test_registering_again_hides_no_earlier_report(
+    reported, create_member, sanction_member, report_member, moderator
+):
+    await sanction_member(reported, "warn")
+    await reported.delete("/me")
+    new_account = await create_member(phone=reported.phone)
+
+    report = await get_json(moderator, await report_member(new_account))
+
+    assert [earlier["action"] for earlier in report["earlierReports"]] == ["warn"]
+
+
 @pytest.mark.parametrize(("day_count", "expected_status"), [(89, 200), (90, 404)])
 async def test_evidence_is_kept_until_90_days_after_the_decision(
     reported, sanction_member, moderator, erase_evidence, create_member, day_count, expected_status

@@ -4,6 +4,8 @@ import pytest
 
 from tests.support.requests import get_json, list_items
 
+PHONE = "+34699000111"
+
 
 @pytest.fixture
 async def member(create_member_with_files):
@@ -175,3 +177,21 @@ async def test_ban_of_deleted_account_reaches_the_new_account(
     await sanction_member(member, "ban")
 
     assert (await client.get("/me")).json()["code"] == "account_banned"
+
+
+async def test_suspensions_of_two_deleted_accounts_are_lifted_together(
+    create_member, sanction_member, client, sign_in_by_phone, moderator
+):
+    deleted_accounts = []
+    for _ in range(2):
+        deleted_accounts.append(await create_member(phone=PHONE))
+        await deleted_accounts[-1].delete("/me")
+    for account in deleted_accounts:
+        await sanction_member(account, "suspend")
+    await sign_in_by_phone(PHONE)
+    await moderator.delete(f"/moderation/suspensions/{(await get_json(client, '/me'))['id']}")
+    await client.delete("/me")
+
+    await sign_in_by_phone(PHONE)
+
+    assert (await get_json(client, "/me"))["status"] == "active"

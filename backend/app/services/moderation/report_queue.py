@@ -93,10 +93,13 @@ async def read_evidence_photo(
 async def _list_earlier_reports(
     uow: UnitOfWork, report: Report, member: ModeratedMember
 ) -> list[ReportSummary]:
+    """Include the deleted accounts of the same identity, until their tombstones are purged."""
+    identity_hash = select(User.identity_hash).where(User.id == report.reported_id).correlate(None)
+    account_ids = select(User.id).where(User.identity_hash == identity_hash.scalar_subquery())
     earlier_reports = await uow.session.scalars(
         select(Report)
         .options(defer(Report.evidence))
-        .where(Report.reported_id == report.reported_id, Report.created_at < report.created_at)
+        .where(Report.reported_id.in_(account_ids), Report.created_at < report.created_at)
         .order_by(Report.created_at.desc())
         .limit(EARLIER_REPORT_COUNT)
     )

@@ -47,13 +47,14 @@ async def suspend_user(uow: UnitOfWork, user: User, reason: ReportReason) -> Non
 
 
 async def restore_suspension(uow: UnitOfWork, new_user_id: UUID, identity_hash: str) -> None:
-    """Move the suspension of a deleted account to the new account of the same identity."""
-    deleted_user = await uow.session.scalar(
-        select(User).where(User.identity_hash == identity_hash, User.status_reason.is_not(None))
+    """Move the suspensions of an identity's deleted accounts to its new account."""
+    accounts = await uow.session.scalars(
+        select(User).where(User.identity_hash == identity_hash, User.id != new_user_id)
     )
-    if deleted_user and deleted_user.status_reason:
-        await suspend_user(uow, await lock_user(uow, new_user_id), deleted_user.status_reason)
-        deleted_user.status_reason = None
+    for deleted_user in accounts.all():
+        if deleted_user.status_reason is not None:
+            await suspend_user(uow, await lock_user(uow, new_user_id), deleted_user.status_reason)
+            deleted_user.status_reason = None
 
 
 async def ban_user(uow: UnitOfWork, user: User, reason: ReportReason) -> None:
