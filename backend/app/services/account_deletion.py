@@ -86,6 +86,8 @@ async def erase_account(uow: UnitOfWork, user_id: UUID) -> None:
     )
     storage.schedule_file_deletion(uow, storage.list_photo_keys(photo_ids))
 
+    # A request that was in progress during the deletion can have stored new selfie frames.
+    await reset_verification(uow, user)
     await _delete_remaining_rows(uow, user_id)
     _clear_personal_data(user)
     user.erased_at = get_now()

@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from app.clock import get_now
 from app.models import Base
+from app.services import storage
 from app.services.sessions import create_session
 from app.task_names import TaskName
 from tests.support.images import submit_frames
@@ -80,6 +81,24 @@ async def test_erasure_removes_every_file(
     member = await create_member_with_files()
     (await submit_frames(member)).raise_for_status()
     await member.delete("/me")
+
+    await run_deletion_tasks()
+
+    assert list_media_files() == []
+
+
+async def test_erasure_removes_selfies_that_arrive_during_deletion(
+    create_member, run_deletion_tasks, list_media_files, monkeypatch
+):
+    member = await create_member()
+    write_files = storage.write_files
+
+    async def delete_account_then_write(*arguments):
+        await member.delete("/me")
+        await write_files(*arguments)
+
+    monkeypatch.setattr(storage, "write_files", delete_account_then_write)
+    await submit_frames(member)
 
     await run_deletion_tasks()
 
