@@ -13,7 +13,7 @@ from app.routes.dependencies import Uow
 from app.schemas.auth import SessionToken
 from app.schemas.base import Schema
 from app.services.identities import sign_in_identity
-from app.services.phone_sign_in import normalize_phone
+from app.services.phone_numbers import normalize_phone
 from app.services.sessions import create_session
 from dev import fakes
 from dev.seed.content import MEMBERS, SeedMember

@@ -4,29 +4,18 @@ import argparse
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import update
 
+from app.commands.account_argument import ACCOUNT_HELP, build_account_filter
 from app.config import DatabaseSettings, load_settings
 from app.database import create_database_engine
-from app.errors import InvalidFieldError
 from app.models import User
 from app.models.enums import Role
-from app.services.phone_sign_in import normalize_phone
-
-
-def _build_account_filter(account: str) -> ColumnElement[bool]:
-    try:
-        if "+" in account:
-            return User.phone == normalize_phone(account)
-        return User.id == UUID(account)
-    except (InvalidFieldError, ValueError):
-        message = f"{account!r} is neither a phone number with a country code nor a user id"
-        raise SystemExit(message) from None
 
 
 async def set_role(settings: DatabaseSettings, account: str, role: Role) -> UUID | None:
     """Return the id of the updated user, or None if `account` matches none."""
-    statement = update(User).where(_build_account_filter(account)).values(role=role)
+    statement = update(User).where(build_account_filter(account)).values(role=role)
     engine = create_database_engine(settings)
     try:
         async with engine.begin() as connection:
@@ -37,7 +26,7 @@ async def set_role(settings: DatabaseSettings, account: str, role: Role) -> UUID
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("account", help="a phone number such as +34612345678, or a user id")
+    parser.add_argument("account", help=ACCOUNT_HELP)
     parser.add_argument("role", choices=[role.value for role in Role])
     arguments = parser.parse_args()
 

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, delete, select, update
 from app.clock import get_now
 from app.errors import NotFoundError
 from app.models import Allowance, AuthSession, Notice, Preferences, User
+from app.models.enums import Tier
 from app.schemas.account import Account, AccountUpdateRequest, NotificationSettings
 from app.schemas.profile import OwnProfile
 from app.services import allowances
@@ -30,6 +31,7 @@ async def build_account(uow: UnitOfWork, user: User) -> Account:
     preferences, allowance = rows.one()
     photos = await list_user_photos(uow, user.id)
     notices = await uow.session.scalars(_NOTICES_QUERY, {"user_id": user.id})
+    tier = allowances.get_effective_tier(user)
     return Account(
         id=user.id,
         role=user.role,
@@ -37,8 +39,8 @@ async def build_account(uow: UnitOfWork, user: User) -> Account:
         status=user.status,
         status_reason=user.status_reason,
         paused=user.paused,
-        tier=allowances.get_effective_tier(user),
-        tier_expires_at=user.tier_expires_at,
+        tier=tier,
+        tier_expires_at=None if tier is Tier.FREE else user.tier_expires_at,
         boost_until=allowances.get_running_boost_end(user),
         language=user.language,
         time_zone=user.time_zone,

@@ -8,6 +8,7 @@ from app.adapters import AdapterError
 from app.errors import InvalidFieldError, UnavailableError
 from app.models import User
 from app.schemas.errors import ErrorCode
+from app.services.adapter_calls import call_adapter
 from app.services.identities import sign_in_identity
 from app.unit_of_work import UnitOfWork
 
@@ -28,8 +29,9 @@ async def create_nonce(uow: UnitOfWork) -> str:
 
 async def verify_identity_token(uow: UnitOfWork, identity_token: str) -> str:
     """Consume the token's nonce and return a session token."""
+    verifier = uow.adapters.apple_token_verifier
     try:
-        identity = await uow.adapters.apple_token_verifier.verify_token(identity_token)
+        identity = await call_adapter(uow, verifier.verify_token(identity_token))
     except AdapterError as error:
         logger.warning("AppleTokenVerifier failed: %s", error)
         message = "Apple's signing keys are unavailable"

@@ -3,7 +3,6 @@
 import hmac
 import logging
 import secrets
-import unicodedata
 from datetime import timedelta
 
 import phonenumbers
@@ -17,7 +16,9 @@ from app.errors import InvalidFieldError, UnavailableError
 from app.localization import get_text
 from app.models import SignInCode, User
 from app.schemas.errors import ErrorCode
+from app.services.adapter_calls import call_adapter
 from app.services.identities import hash_identity, sign_in_identity
+from app.services.phone_numbers import normalize_phone
 from app.services.rate_limits import enforce_rate_limit
 from app.unit_of_work import UnitOfWork
 
@@ -26,23 +27,6 @@ logger = logging.getLogger(__name__)
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
-
-
-def normalize_phone(typed_phone: str) -> str:
-    """Return `typed_phone` in E.164 format, or refuse it with a 422."""
-    # A number pasted from a contact card has direction marks and no-break spaces.
-    characters = unicodedata.normalize("NFKC", typed_phone)
-    text = "".join(character for character in characters if character.isprintable())
-    message = "Not a complete phone number with a + and a country code"
-    try:
-        number = phonenumbers.parse(text)
-    except phonenumbers.NumberParseException as error:
-        raise InvalidFieldError("phone", message, ErrorCode.INVALID_PHONE) from error
-    # Only the length is checked, because carriers open ranges before the library lists them.
-    length_check = phonenumbers.is_possible_number_with_reason(number)
-    if length_check != phonenumbers.ValidationResult.IS_POSSIBLE:
-        raise InvalidFieldError("phone", message, ErrorCode.INVALID_PHONE)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
 def _hash_code(settings: Settings, phone: str, code: str) -> str:
@@ -80,7 +64,7 @@ async def send_code(uow: UnitOfWork, typed_phone: str, language: str, client_add
 
     text = get_text(language, "sms.signInCode", code=code)
     try:
-        await uow.adapters.code_sender.send_code(phone, code, text)
+        await call_adapter(uow, uow.adapters.code_sender.send_code(phone, code, text))
     except AdapterError as error:
         logger.warning("CodeSender failed: %s", error)
         raise UnavailableError(ErrorCode.CODE_NOT_SENT, "The code could not be sent") from error

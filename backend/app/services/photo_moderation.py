@@ -3,7 +3,6 @@
 The caller holds the owner's row lock, which keeps `approved_photo_count` equal to the rows.
 """
 
-import asyncio
 import logging
 from contextlib import suppress
 from pathlib import PurePath
@@ -15,6 +14,7 @@ from app.models import Notice, Photo, User
 from app.models.enums import NoticeKind, PhotoModeration, PhotoRejectReason, PhotoSize
 from app.schemas.events import AccountUpdatedEvent
 from app.services import storage
+from app.services.adapter_calls import call_adapter
 from app.services.user_lock import lock_owned_row
 from app.services.verification import reset_verification
 from app.unit_of_work import UnitOfWork
@@ -27,10 +27,9 @@ async def run_photo_checker(
 ) -> PhotoCheckResult | None:
     """Return the `PhotoChecker`'s result, or None if it fails or times out."""
     try:
-        async with asyncio.timeout(uow.settings.adapter_timeout_seconds):
-            return await uow.adapters.photo_checker.check_photo(image, file_name)
-    except (AdapterError, TimeoutError) as error:
-        logger.warning("PhotoChecker failed: %r", error)
+        return await call_adapter(uow, uow.adapters.photo_checker.check_photo(image, file_name))
+    except AdapterError as error:
+        logger.warning("PhotoChecker failed: %s", error)
         return None
 
 

@@ -1,6 +1,6 @@
 """Records store transactions. Only what the `PurchaseVerifier` confirms is granted, and once."""
 
-import asyncio
+import logging
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
@@ -11,9 +11,12 @@ from app.models import Purchase, User
 from app.models.enums import ProductId, PurchaseType
 from app.schemas.billing import PurchaseRequest
 from app.schemas.errors import ErrorCode
+from app.services.adapter_calls import call_adapter
 from app.services.allowances import lock_allowance
 from app.services.subscriptions import SUBSCRIPTION_TIERS, start_subscription_month
 from app.unit_of_work import UnitOfWork
+
+logger = logging.getLogger(__name__)
 
 BOOST_PACK_SIZES = {ProductId.BOOSTS_1: 1, ProductId.BOOSTS_5: 5}
 PRIORITY_LIKE_PACK_SIZES = {ProductId.PRIORITY_LIKES_5: 5, ProductId.PRIORITY_LIKES_15: 15}
@@ -30,9 +33,8 @@ async def record_purchase(uow: UnitOfWork, user: User, request: PurchaseRequest)
     allowance = await lock_allowance(uow, user)
     is_new = await _claim_transaction(uow, user, request.store_transaction_id, transaction)
 
-    tier = SUBSCRIPTION_TIERS.get(transaction.product_id)
-    if tier and transaction.expires_at:
-        start_subscription_month(user, allowance, tier, transaction.expires_at)
+    if transaction.product_id in SUBSCRIPTION_TIERS:
+        start_subscription_month(user, allowance, transaction.product_id, transaction.expires_at)
     elif is_new:
         allowance.purchased_boost_balance += BOOST_PACK_SIZES.get(transaction.product_id, 0)
         allowance.priority_like_balance += PRIORITY_LIKE_PACK_SIZES.get(transaction.product_id, 0)
@@ -46,11 +48,11 @@ async def _verify_transaction(uow: UnitOfWork, request: PurchaseRequest) -> Veri
     # Committing returns the connection to the pool for the duration of the store's request.
     await uow.commit()
     try:
-        async with asyncio.timeout(uow.settings.adapter_timeout_seconds):
-            transaction = await verifier.verify_transaction(
-                request.product_id, request.store_transaction_id
-            )
-    except (AdapterError, TimeoutError) as error:
+        transaction = await call_adapter(
+            uow, verifier.verify_transaction(request.product_id, request.store_transaction_id)
+        )
+    except AdapterError as error:
+        logger.warning("PurchaseVerifier failed: %s", error)
         raise UnavailableError(
             ErrorCode.BILLING_UNAVAILABLE, "The PurchaseVerifier failed or timed out"
         ) from error

@@ -15,13 +15,13 @@ SUBSCRIPTION_TIERS = {
     ProductId.PLUS_MONTHLY: Tier.PLUS,
     ProductId.UNLIMITED_MONTHLY: Tier.UNLIMITED,
 }
-MONTHLY_BOOST_COUNTS = {Tier.FREE: 0, Tier.PLUS: 1, Tier.UNLIMITED: 4}
+MONTHLY_BOOST_COUNTS = {Tier.PLUS: 1, Tier.UNLIMITED: 4}
 TIER_RANKS = {Tier.FREE: 0, Tier.PLUS: 1, Tier.UNLIMITED: 2}
 EXPIRY_BATCH_SIZE = 500
 
 
 def start_subscription_month(
-    user: User, allowance: Allowance, tier: Tier, expires_at: datetime
+    user: User, allowance: Allowance, product_id: ProductId, expires_at: datetime | None
 ) -> None:
     """Apply a first month, an upgrade or a renewal.
 
@@ -29,8 +29,9 @@ def start_subscription_month(
     for `expire_subscriptions`.
     """
     now = get_now()
+    tier = SUBSCRIPTION_TIERS[product_id]
     current_plan = (TIER_RANKS[get_effective_tier(user)], user.tier_expires_at or now)
-    if expires_at <= now or (TIER_RANKS[tier], expires_at) <= current_plan:
+    if expires_at is None or expires_at <= now or (TIER_RANKS[tier], expires_at) <= current_plan:
         return
 
     user.tier = tier
@@ -51,19 +52,11 @@ async def expire_subscriptions(uow: UnitOfWork) -> None:
         .with_for_update(key_share=True, skip_locked=True)
     )
     for user, allowance in result.all():
-        user.tier, user.tier_expires_at = await _find_remaining_plan(uow, user, now)
-        allowance.monthly_boost_balance = MONTHLY_BOOST_COUNTS[user.tier]
+        user.tier, user.tier_expires_at = Tier.FREE, None
+        allowance.monthly_boost_balance = 0
+        unexpired_purchases = await uow.session.scalars(
+            select(Purchase).where(Purchase.user_id == user.id, Purchase.expires_at > now)
+        )
+        for purchase in unexpired_purchases:
+            start_subscription_month(user, allowance, purchase.product_id, purchase.expires_at)
         uow.emit_event(user.id, AccountUpdatedEvent())
-
-
-async def _find_remaining_plan(
-    uow: UnitOfWork, user: User, now: datetime
-) -> tuple[Tier, datetime | None]:
-    purchases = await uow.session.scalars(
-        select(Purchase).where(Purchase.user_id == user.id, Purchase.expires_at > now)
-    )
-    return max(
-        ((SUBSCRIPTION_TIERS[purchase.product_id], purchase.expires_at) for purchase in purchases),
-        key=lambda plan: (TIER_RANKS[plan[0]], plan[1]),
-        default=(Tier.FREE, None),
-    )

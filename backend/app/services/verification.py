@@ -1,6 +1,5 @@
 """Selfie verification. Every change to an attempt happens under its user's row lock."""
 
-import asyncio
 import logging
 from collections.abc import Sequence
 from typing import BinaryIO
@@ -18,6 +17,7 @@ from app.schemas.errors import ErrorCode
 from app.schemas.events import AccountUpdatedEvent
 from app.services import storage
 from app.services.accounts import build_account
+from app.services.adapter_calls import call_adapter
 from app.services.adapter_retries import FIRST_RETRY_DELAY
 from app.services.image_uploads import convert_upload
 from app.services.photo_listing import list_approved_photos
@@ -72,11 +72,10 @@ async def match_faces(uow: UnitOfWork, attempt_id: UUID) -> None:
     try:
         frame_files = [await storage.read_file(uow, key) for key in _list_frame_keys(attempt)]
         photo_files = [await storage.read_file(uow, key) for key in photo_keys]
-        async with asyncio.timeout(uow.settings.adapter_timeout_seconds):
-            scores = await face_matcher.compare_faces(frame_files, photo_files)
+        scores = await call_adapter(uow, face_matcher.compare_faces(frame_files, photo_files))
         user, attempt = await lock_owned_row(uow, VerificationAttempt, attempt_id)
     # NotFoundError means that a photo change has voided the attempt meanwhile.
-    except (AdapterError, TimeoutError, NotFoundError) as error:
+    except (AdapterError, NotFoundError) as error:
         logger.warning("Face match of attempt %s did not complete: %r", attempt_id, error)
         return
 

@@ -63,6 +63,9 @@ async def test_first_sign_in_creates_an_account_without_a_profile(sign_in):
         "\u202a+49\u00a0151\u202f2345\u20116789\u202c",
         "＋４９１５１２３４５６７８９",
         "+٤٩١٥١٢٣٤٥٦٧٨٩",
+        "0049 151 23456789",
+        "\u200e(0049) 151 23456789",
+        "٠٠٤٩١٥١٢٣٤٥٦٧٨٩",
     ],
 )
 async def test_each_spelling_of_a_number_is_one_account(sign_in, typed_phone):
@@ -175,6 +178,15 @@ async def test_failed_delivery_is_reported(client, set_fakes):
     response = await client.post("/auth/phone/code", json={"phone": PHONE})
 
     assert (response.status_code, response.json()["code"]) == (503, "code_not_sent")
+
+
+async def test_delivery_past_adapter_timeout_is_reported(client, adapters, settings, monkeypatch):
+    monkeypatch.setattr(settings, "adapter_timeout_seconds", 0.01)
+    monkeypatch.setattr(adapters.code_sender, "send_code", lambda *_: asyncio.sleep(2))
+
+    response = await client.post("/auth/phone/code", json={"phone": PHONE})
+
+    assert response.status_code == 503
 
 
 async def test_banned_number_cannot_register(request_code, verify_code, begin_uow, settings):

@@ -129,6 +129,14 @@ async def test_ended_subscription_grants_nothing_before_expiry_task(create_membe
     assert (allowance["likesRemaining"], allowance["boostBalance"]) == (10, 0)
 
 
+async def test_ended_subscription_has_no_end_date_before_expiry_task(create_member):
+    member = await create_member(tier="plus", tier_expires_at=NOW)
+
+    account = await get_json(member, "/me")
+
+    assert (account["tier"], account["tierExpiresAt"]) == ("free", None)
+
+
 async def test_expiry_task_removes_feed_rank_of_ended_tier_only(create_member, run_task):
     viewer = await create_member()
     free_member = await create_member()
