@@ -58,7 +58,7 @@ RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
 
 
 class DatabaseSettings(BaseSettings):
-    """All that migrations and operator commands need."""
+    """All that migrations and `app.commands.set_role` need."""
 
     model_config = SettingsConfigDict(
         env_file=BACKEND_DIRECTORY / ".env",
