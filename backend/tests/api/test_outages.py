@@ -1,7 +1,6 @@
 """The API's answers while PostgreSQL or Redis is unreachable, and after they return."""
 
 import asyncio
-import socket
 
 import asyncpg
 import pytest
@@ -13,14 +12,6 @@ TERMINATE_OTHER_CONNECTIONS = """
     SELECT count(pg_terminate_backend(pid)) = 0 FROM pg_stat_activity
     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
 """
-
-
-@pytest.fixture
-def closed_address():
-    """A loopback address that this test reserves and that refuses connections."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield f"127.0.0.1:{reserved_socket.getsockname()[1]}"
 
 
 @pytest.fixture

@@ -4,6 +4,7 @@ import asyncio
 import email
 import email.policy
 import secrets
+import socket
 from dataclasses import dataclass, field
 
 import pytest
@@ -89,3 +90,11 @@ def production_values(settings, smtp_gateway, translation_server):
 @pytest.fixture
 def create_production_settings(production_values):
     return lambda **overrides: ProductionSettings(_env_file=None, **production_values | overrides)
+
+
+@pytest.fixture
+def closed_address():
+    """A loopback address that this test reserves and that refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield f"127.0.0.1:{reserved_socket.getsockname()[1]}"
