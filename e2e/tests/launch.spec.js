@@ -10,16 +10,26 @@ test('a launch makes at most 5 requests, and an idle app makes none', async ({
   await createMember('yuki');
   const page = await openApp(await createMember('mateo', { language: 'en' }));
   await expect(page.getByText(/^Yuki, /)).toBeVisible();
-  const requestedPaths = [];
-  const recordRequest = (request) => {
-    const { pathname, port } = new URL(request.url());
-    if (port === String(API_PORT) && !pathname.startsWith('/media/')) requestedPaths.push(pathname);
+  // The first launch on a device also saves its push token.
+  await page.waitForTimeout(IDLE_DURATION_MS);
+  const routes = [];
+  const recordRoute = (method, url) => {
+    const { pathname, port } = new URL(url);
+    const isApiRequest = port === String(API_PORT) && !pathname.startsWith('/media/');
+    if (isApiRequest) routes.push(`${method} ${pathname}`);
   };
-  page.on('request', recordRequest).on('websocket', recordRequest);
+  page.on('request', (request) => recordRoute(request.method(), request.url()));
+  page.on('websocket', (socket) => recordRoute('GET', socket.url()));
 
   await page.reload();
   await expect(page.getByText(/^Yuki, /)).toBeVisible();
   await page.waitForTimeout(IDLE_DURATION_MS);
 
-  expect(requestedPaths.sort()).toEqual(['/feed', '/likes', '/matches', '/me', '/socket.io/']);
+  expect(routes.sort()).toEqual([
+    'GET /feed',
+    'GET /likes',
+    'GET /matches',
+    'GET /me',
+    'GET /socket.io/',
+  ]);
 });

@@ -9,19 +9,16 @@ import {
 } from './client';
 import { reportNoResponse, rejectSession } from './requestEvents';
 
-const sendRequest = async (config, { dispatch, extra, getState, signal, type }) => {
+const sendRequest = async (config, { dispatch, extra, signal, type }) => {
   // Events keep a query's result current, so the socket must be open before the query is sent.
   if (type === 'query') await extra.socket.waitForFirstAttempt();
 
   const token = getSessionToken();
-  const { accountId } = getState().session;
   const result = await apiClient
     .request({ ...config, headers: { ...config.headers, ...getAuthorizationHeaders() }, signal })
     .then(({ data }) => ({ data }))
     .catch((error) => ({ error: convertAxiosError(error) }));
-
-  // A late response must not reach the state of the next account.
-  if (accountId && accountId !== getState().session.accountId) return { error: NETWORK_ERROR };
+  if (signal.aborted) return result;
 
   const { error } = result;
   const isCurrentTokenInvalid = error?.status === 401 && token && token === getSessionToken();

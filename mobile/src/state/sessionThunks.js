@@ -15,6 +15,7 @@ const eraseAccountState =
     setSessionToken(null);
     socket.disconnect();
     dispatch(markSignedOut());
+    // This also aborts the requests in flight, so that no late response reaches the next account.
     dispatch(baseApi.util.resetApiState());
     return flushState();
   };
