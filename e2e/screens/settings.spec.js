@@ -77,7 +77,7 @@ test('language, time zone and hours', async ({ createMember, openApp }) => {
   await expect(getButton(page, 'Update time zone')).toBeVisible();
   await captureScreen(page, 'settings-time');
   await getButton(page, 'Update time zone').click();
-  await page.getByLabel('Until').fill('08:00');
+  await page.getByLabel('Until').selectOption(String(8 * 60));
   await expect(page.getByText('Choose different start and end times.')).toBeVisible();
   await captureScreen(page, 'settings-time-invalid');
 });

@@ -129,6 +129,7 @@ export const createTimeFormat = (i18n) => {
     formatDay,
     formatDuration,
     formatHour,
+    formatMinuteOfDay,
     formatMinuteRange,
     formatNumber,
     formatRelativeTime,

@@ -1,5 +1,5 @@
+import { Picker } from '@react-native-picker/picker';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import createTestPush from '../../../testing/createTestPush';
 import { buildAccount } from '../../../testing/factories';
@@ -24,12 +24,15 @@ test('choosing a language saves it', async () => {
 });
 
 describe('active hours', () => {
-  const DateTimeField = ({ label, onChange }) => <View aria-label={label} onChange={onChange} />;
+  const pickTime = (label, hour, minute) => {
+    const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
+    const index = picker.props.children.findIndex(
+      ({ props }) => props.value === hour * 60 + minute,
+    );
+    return fireEventAsync(picker, 'valueChange', hour * 60 + minute, index);
+  };
 
-  const pickTime = (label, hour, minute) =>
-    fireEventAsync(screen.getByLabelText(label), 'change', new Date(2027, 0, 1, hour, minute));
-
-  beforeEach(() => renderWithProviders(<TimeSettingsScreen />, { services: { DateTimeField } }));
+  beforeEach(() => renderWithProviders(<TimeSettingsScreen />));
 
   test('a range can cross midnight', async () => {
     await pickTime('From', 18, 30);
