@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const { version } = require('./package.json');
 const { languages } = require('./src/api/generated/catalog.json');
-const englishPrompts = require('./src/i18n/locales/en/permissions.json');
+const { permissions: englishPrompts } = require('./src/i18n/locales/en.json');
 
 const APPLICATION_ID = 'app.samemoon';
 const NIGHT_SKY_COLOR = '#1d1647';
@@ -12,10 +12,7 @@ const ACCENT_COLOR = '#d6305c';
 const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
 
 const buildNativeStrings = (language) => {
-  const prompts = {
-    ...englishPrompts,
-    ...(language !== 'en' && require(`./src/i18n/locales/${language}.json`).permissions),
-  };
+  const prompts = require(`./src/i18n/locales/${language}.json`).permissions;
   return {
     ios: {
       NSCameraUsageDescription: prompts.camera,

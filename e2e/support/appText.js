@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import englishCatalog from '../../mobile/src/i18n/locales/en';
-
 const LOCALES_DIRECTORY = path.resolve(__dirname, '../../mobile/src/i18n/locales');
 
 const readCatalog = (language) =>
@@ -10,6 +8,5 @@ const readCatalog = (language) =>
 
 const findText = (catalog, key) => key.split('.').reduce((node, name) => node?.[name], catalog);
 
-/** Returns the interface text for an i18next `key`. Like the app, it falls back to English. */
-export const getAppText = (key, language = 'en') =>
-  (language !== 'en' && findText(readCatalog(language), key)) || findText(englishCatalog, key);
+/** Returns the interface text for an i18next `key`. */
+export const getAppText = (key, language = 'en') => findText(readCatalog(language), key);

@@ -1,8 +1,5 @@
-import en from './locales/en';
-
 // A catalog is evaluated on the first call of its loader, so startup pays only for those in use.
 export default {
-  en: () => en,
   ar: () => require('./locales/ar.json'),
   bg: () => require('./locales/bg.json'),
   bn: () => require('./locales/bn.json'),
@@ -10,6 +7,7 @@ export default {
   da: () => require('./locales/da.json'),
   de: () => require('./locales/de.json'),
   el: () => require('./locales/el.json'),
+  en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
   fa: () => require('./locales/fa.json'),
   fi: () => require('./locales/fi.json'),

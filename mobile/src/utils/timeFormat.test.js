@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { createInstance } from 'i18next';
 
 import { createTimeFormat } from './timeFormat';
-import time from '../i18n/locales/en/time.json';
+import { time } from '../i18n/locales/en.json';
 
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(),
