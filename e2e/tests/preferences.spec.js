@@ -1,5 +1,6 @@
-import { getButton, getProfileCards } from '../support/discovery';
+import { getProfileCards } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/settings';
 
 test('acceptance 1: Preferences rebuild the feed', async ({ createMember, openApp }) => {
   const member = await createMember('noah');
