@@ -10,7 +10,7 @@ export const deviceSlice = createSlice({
     wasPushRequested: false,
   },
   reducers: {
-    deviceStateChanged: (state, { payload }) => {
+    updateDeviceState: (state, { payload }) => {
       Object.assign(state, payload);
     },
   },
@@ -20,5 +20,5 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { deviceStateChanged } = deviceSlice.actions;
+export const { updateDeviceState } = deviceSlice.actions;
 export const { selectDeviceState, selectPushPermission } = deviceSlice.selectors;

@@ -5,11 +5,12 @@ export const likeCommentsSlice = createSlice({
   name: 'likeComments',
   initialState: { byUserId: {} },
   reducers: {
-    likeCommentSaved: (state, { payload: { userId, comment } }) => {
+    saveLikeComment: (state, { payload: { userId, comment } }) => {
+      // Reinserting the key keeps the comments in the order of their last edit.
+      delete state.byUserId[userId];
       if (comment) state.byUserId[userId] = comment;
-      else delete state.byUserId[userId];
     },
-    likeCommentRemoved: (state, { payload: userId }) => {
+    removeLikeComment: (state, { payload: userId }) => {
       delete state.byUserId[userId];
     },
   },
@@ -18,5 +19,5 @@ export const likeCommentsSlice = createSlice({
   },
 });
 
-export const { likeCommentRemoved, likeCommentSaved } = likeCommentsSlice.actions;
+export const { removeLikeComment, saveLikeComment } = likeCommentsSlice.actions;
 export const { selectLikeComment } = likeCommentsSlice.selectors;

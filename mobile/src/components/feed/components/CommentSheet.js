@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import catalog from '../../../api/generated/catalog.json';
 import { getLanguageName } from '../../../i18n/displayNames';
 import useAccount from '../../../state/hooks/useAccount';
-import { likeCommentRemoved, selectLikeComment } from '../../../state/likeCommentsSlice';
+import { removeLikeComment, selectLikeComment } from '../../../state/likeCommentsSlice';
 import { useStyles } from '../../../theme';
 import { countCodePoints } from '../../../utils/text';
 import AppText from '../../layout/AppText';
@@ -55,7 +55,7 @@ const CommentSheet = ({ profile, onSubmit, onClose }) => {
 
   const handleClose = async () => {
     if (!profile || (comment.trim() && !(await confirmDiscard()))) return;
-    dispatch(likeCommentRemoved(profile.userId));
+    dispatch(removeLikeComment(profile.userId));
     onClose();
   };
 

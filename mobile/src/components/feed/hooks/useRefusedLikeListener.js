@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useToast } from '../../../context/ToastContext';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import navigationRef from '../../../navigation/navigationRef';
-import { likeCommentSaved } from '../../../state/likeCommentsSlice';
+import { saveLikeComment } from '../../../state/likeCommentsSlice';
 import { dismissRefusedLike, selectRefusedLike } from '../../../state/outbox';
 import { getStoreReason } from './useSwipeActions';
 
@@ -21,7 +21,7 @@ const useRefusedLikeListener = () => {
     const { id, profile, comment, priority, error } = refusedLike;
     const { userId, name } = profile;
 
-    if (error.code !== 'not_found') dispatch(likeCommentSaved({ userId, comment }));
+    if (error.code !== 'not_found') dispatch(saveLikeComment({ userId, comment }));
     dispatch(dismissRefusedLike(id));
     showToast(t('feed.likeRefused', { name, reason: getErrorMessage(error) }), { tone: 'error' });
     if (error.code === 'limit')

@@ -8,8 +8,8 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import useAccount from '../../../state/hooks/useAccount';
 import useServerNow from '../../../state/hooks/useServerNow';
 import {
-  likeCommentRemoved,
-  likeCommentSaved,
+  removeLikeComment,
+  saveLikeComment,
   selectLikeComment,
 } from '../../../state/likeCommentsSlice';
 import { queueLike, queuePass, selectAllowance } from '../../../state/outbox';
@@ -45,7 +45,7 @@ const useSwipeActions = ({ hasConfirmation = false } = {}) => {
     const priority = action === 'priorityLike';
 
     if (!allowedActions[action]) {
-      dispatch(likeCommentSaved({ userId, comment }));
+      dispatch(saveLikeComment({ userId, comment }));
       if (isSuspended) showToast(getErrorMessage({ code: 'account_suspended' }), { tone: 'error' });
       else navigation.navigate('Store', { reason: getStoreReason(priority) });
       return false;
@@ -54,7 +54,7 @@ const useSwipeActions = ({ hasConfirmation = false } = {}) => {
     const isPass = action === 'pass';
     impactAsync(isPass ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium);
     dispatch(isPass ? queuePass({ profile }) : queueLike({ profile, comment, priority }));
-    dispatch(likeCommentRemoved(userId));
+    dispatch(removeLikeComment(userId));
     if (hasConfirmation && !isPass) showToast(t('feed.likeSent', { name }), { tone: 'success' });
     return true;
   };

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useConfirm } from '../../../context/DialogContext';
 import { selectIsAppActive, selectIsSocketConnected } from '../../../state/connectionSlice';
-import { deviceStateChanged, selectDeviceState } from '../../../state/deviceSlice';
+import { selectDeviceState, updateDeviceState } from '../../../state/deviceSlice';
 import { getDeviceTimeZone, getTimeZoneCity } from '../../../utils/timeZones';
 import useAccountSetting from './useAccountSetting';
 
@@ -22,7 +22,7 @@ const useTimeZoneOffer = () => {
   const offerChangedTimeZone = useEffectEvent(async () => {
     const deviceTimeZone = getDeviceTimeZone();
     if (deviceTimeZone === lastTimeZone) return;
-    dispatch(deviceStateChanged({ lastTimeZone: deviceTimeZone }));
+    dispatch(updateDeviceState({ lastTimeZone: deviceTimeZone }));
     // The first observation is not a change: the member may have chosen another zone on purpose.
     if (lastTimeZone === null || deviceTimeZone === accountTimeZone) return;
 
