@@ -1,6 +1,7 @@
 """The Celery application, through which every process publishes tasks."""
 
 import asyncio
+import time
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
@@ -11,6 +12,7 @@ from app.task_names import TaskName
 DEFAULT_QUEUE = "default"
 # Live chat has its own queue, so that a backlog of other tasks never delays it.
 MESSAGES_QUEUE = "messages"
+COALESCING_INTERVAL_SECONDS = 0.1
 
 
 class TaskQueue:
@@ -36,8 +38,29 @@ class TaskQueue:
         )
         # Publishing blocks. With its own threads, it never waits behind image processing.
         self._executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="task-queue")
+        self._delayed_names: set[TaskName] = set()
+        self._next_publish_times: dict[TaskName, float] = {}
 
     async def enqueue_task(self, name: TaskName, arguments: dict[str, object]) -> None:
+        """Publish a task. One without `arguments` is published at most once per interval.
+
+        Such a task finds its work in the database, so one run serves every earlier request.
+        """
+        if arguments:
+            await self._publish_task(name, arguments)
+        elif name not in self._delayed_names:
+            await self._wait_for_interval(name)
+            await self._publish_task(name, arguments)
+
+    async def _wait_for_interval(self, name: TaskName) -> None:
+        self._delayed_names.add(name)
+        try:
+            await asyncio.sleep(self._next_publish_times.get(name, 0) - time.monotonic())
+        finally:
+            self._delayed_names.remove(name)
+        self._next_publish_times[name] = time.monotonic() + COALESCING_INTERVAL_SECONDS
+
+    async def _publish_task(self, name: TaskName, arguments: dict[str, object]) -> None:
         # `kwargsrepr` replaces the arguments in Celery's logs and monitoring events.
         send_task = partial(self.celery.send_task, name, kwargs=arguments, kwargsrepr="{...}")
         await asyncio.get_running_loop().run_in_executor(self._executor, send_task)

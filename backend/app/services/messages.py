@@ -4,6 +4,7 @@ from uuid import UUID
 
 from app.errors import InvalidFieldError
 from app.models import CallProposal, Message, User
+from app.models.enums import TranslationStatus
 from app.schemas.events import MessageNewEvent
 from app.schemas.message import ChatMessage, MessageSendRequest
 from app.schemas.translation import TranslatedText
@@ -14,6 +15,7 @@ from app.services.notifications import NotificationKind, enqueue_notification
 from app.services.rate_limits import enforce_rate_limit
 from app.services.translations import request_message_translation, request_translations
 from app.services.visibility import require_active
+from app.task_names import TaskName
 from app.unit_of_work import UnitOfWork
 
 
@@ -34,7 +36,10 @@ async def send_message(uow: UnitOfWork, sender: User, request: MessageSendReques
 
     source = get_message_source(message, sender, conversation.partner)
     text = await request_message_translation(uow, conversation.partner, source, message.id)
-    return publish_message(uow, conversation, message, text=text)
+    sent_message = publish_message(uow, conversation, message, text=text)
+    if text.status in {TranslationStatus.PENDING, TranslationStatus.FAILED}:
+        uow.enqueue_task(TaskName.TRANSLATE_MESSAGES)
+    return sent_message
 
 
 async def authorize_message(uow: UnitOfWork, sender: User, conversation_id: UUID) -> Conversation:

@@ -5,7 +5,7 @@ No function here waits for the `Translator`. A miss becomes a pending row, which
 """
 
 import hashlib
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -55,8 +55,7 @@ def _build_upsert(**overrides: object) -> Executable:
 
     It locks each row, so either it returns the worker's result or the worker sees the subscriber.
     """
-    # The ORM's bulk mode would copy the statement on every execution.
-    statement = insert(Translation).execution_options(dml_strategy="raw")
+    statement = insert(Translation)
     new_row = statement.excluded
     values = {
         "subscriber_ids": func.array_cat(
@@ -102,7 +101,7 @@ async def request_translations(
     if not pending_texts:
         return texts
 
-    rows = await uow.session.execute(
+    cached_rows = await uow.session.execute(
         _SELECT_CACHED,
         {
             "source_hashes": [text.source_hash for text in pending_texts],
@@ -110,19 +109,23 @@ async def request_translations(
             "viewer_id": viewer.id,
         },
     )
-    missing_texts = _apply_rows(pending_texts, rows)
-    await _enqueue_texts(
+    missing_texts = _apply_rows(pending_texts, cached_rows)
+    rows = await _upsert_rows(
         uow, _SUBSCRIBE, missing_texts, is_urgent=False, subscriber_ids=[viewer.id]
     )
+    _enqueue_tasks(uow, rows)
     return texts
 
 
 async def request_message_translation(
     uow: UnitOfWork, recipient: User, source: SourceText, message_id: UUID
 ) -> TranslatedText:
-    """Return the state of a new message. Unless it is done, `message:translated` follows."""
+    """Return the state of a new message. If it is unfinished, `message:translated` follows.
+
+    The caller enqueues `TRANSLATE_MESSAGES`, so that it can emit `message:new` first.
+    """
     text = _build_initial_text(source, recipient)
-    await _enqueue_texts(uow, _SUBSCRIBE, [text], is_urgent=True, message_ids=[message_id])
+    await _upsert_rows(uow, _SUBSCRIBE, [text], is_urgent=True, message_ids=[message_id])
     return text
 
 
@@ -131,7 +134,8 @@ async def restart_translations(
 ) -> None:
     """Attempt the unfinished sources now. `viewer` gets `translation:ready` for every source."""
     texts = [_build_initial_text(source, viewer) for source in sources]
-    await _enqueue_texts(uow, _RESTART, texts, is_urgent=True, subscriber_ids=[viewer.id])
+    rows = await _upsert_rows(uow, _RESTART, texts, is_urgent=True, subscriber_ids=[viewer.id])
+    _enqueue_tasks(uow, rows)
     if done_texts := [text for text in texts if text.status is TranslationStatus.DONE]:
         uow.emit_event(viewer.id, TranslationReadyEvent(translations=done_texts))
 
@@ -181,19 +185,20 @@ def _apply_rows(texts: list[TranslatedText], rows: Iterable[Any]) -> list[Transl
     return missing_texts
 
 
-async def _enqueue_texts(
+async def _upsert_rows(
     uow: UnitOfWork,
     upsert: Executable,
     texts: list[TranslatedText],
     *,
     is_urgent: bool,
     **subscription: list[UUID],
-) -> None:
+) -> Sequence[Any]:
+    """Run `upsert` for the pending ones of `texts`, update them, and return their rows."""
     texts_by_key = {
         (text.target_language, text.source_hash): text for text in _filter_pending(texts)
     }
     if not texts_by_key:
-        return
+        return []
 
     new_rows = [
         {
@@ -208,8 +213,14 @@ async def _enqueue_texts(
         # Requests and workers lock rows in key order, which prevents deadlocks.
         for _, text in sorted(texts_by_key.items())
     ]
-    rows = (await uow.session.execute(upsert, new_rows)).all()
+    # `Session.execute` copies an INSERT, and so rebuilds its cache key on every call.
+    connection = await uow.session.connection()
+    rows = (await connection.execute(upsert, new_rows)).all()
     _apply_rows(texts, rows)
+    return rows
+
+
+def _enqueue_tasks(uow: UnitOfWork, rows: Iterable[Any]) -> None:
     task_names = {
         TaskName.TRANSLATE_MESSAGES if row.is_urgent else TaskName.TRANSLATE_TEXTS
         for row in rows
