@@ -1,15 +1,15 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { conversationsApi } from '../../api/conversationsApi';
-import { setAppActive, selectIsAppActive } from '../connectionSlice';
+import { selectIsAppActive, setAppActive } from '../connectionSlice';
 import { queueReadReceipt } from '../outbox/outboxActions';
 import { selectAccountId } from '../sessionSlice';
 import {
-  focusConversation,
-  setReadSequence,
   addMessages,
+  focusConversation,
   selectConversation,
   selectOpenConversationId,
+  setReadSequence,
 } from './conversationsSlice';
 import { catchUpConversation, receiveLiveMessage } from './conversationThunks';
 import { clearUnreadCount } from './matchesCache';
@@ -24,12 +24,13 @@ const markOpenConversationRead = (action, { dispatch, getState }) => {
   if (!conversationId || !selectIsAppActive(state)) return;
 
   const { messages, readSequence } = selectConversation(state, conversationId);
-  const lastIncomingMessage = getContiguousMessages(messages).findLast(
-    ({ senderId }) => senderId !== selectAccountId(state),
+  const contiguousMessages = getContiguousMessages(messages);
+  const hasUnreadMessage = contiguousMessages.some(
+    ({ senderId, sequence }) => sequence > readSequence && senderId !== selectAccountId(state),
   );
-  if (!lastIncomingMessage || lastIncomingMessage.sequence <= readSequence) return;
+  if (!hasUnreadMessage) return;
 
-  const receipt = { conversationId, sequence: lastIncomingMessage.sequence };
+  const receipt = { conversationId, sequence: contiguousMessages.at(-1).sequence };
   dispatch(setReadSequence(receipt));
   dispatch(clearUnreadCount(receipt));
   dispatch(queueReadReceipt(receipt));

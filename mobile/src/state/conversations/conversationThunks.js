@@ -2,12 +2,12 @@ import { selectAccount } from '../../api/accountApi';
 import { conversationsApi } from '../../api/conversationsApi';
 import { selectLatestTranslation } from '../translationsSlice';
 import {
-  MESSAGE_PAGE_SIZE,
   addMessages,
   finishRequest,
-  startRequest,
+  MESSAGE_PAGE_SIZE,
   selectConversation,
   selectMessages,
+  startRequest,
 } from './conversationsSlice';
 import { removeMatch, selectMatch, updateLastMessage } from './matchesCache';
 import { getCatchUpSequence, hasOlderMessages, hasSequenceGap } from './messageSequence';
@@ -49,6 +49,13 @@ const trackRequest = (conversationId, requestName, loadThunk) => async (dispatch
   }
 };
 
+export const loadOlderMessages = (conversationId) => async (dispatch, getState) => {
+  const { history, messages } = selectConversation(getState(), conversationId);
+  if (history?.isLoading || !hasOlderMessages(messages)) return;
+  const loadThunk = loadPage(conversationId, { beforeSequence: messages[0].sequence });
+  await dispatch(trackRequest(conversationId, 'history', loadThunk));
+};
+
 /** Loads every missed message and unfinished translation, or the newest page at first. */
 export const catchUpConversation = (conversationId) => async (dispatch, getState) => {
   const messages = selectMessages(getState(), conversationId);
@@ -61,18 +68,14 @@ export const catchUpConversation = (conversationId) => async (dispatch, getState
       : loadPagesAfter(conversationId, getCatchUpSequence(messages, account));
   await dispatch(trackRequest(conversationId, 'catchUp', loadThunk));
 
-  // Offline, a chat that was never opened still shows the message that the Matches list has.
-  const lastMessage = selectMatch(getState(), conversationId)?.lastMessage;
-  if (lastMessage && selectConversation(getState(), conversationId).catchUp?.error) {
-    dispatch(storeMessages(conversationId, [lastMessage]));
+  const { catchUp, history } = selectConversation(getState(), conversationId);
+  if (catchUp?.error) {
+    // Offline, a chat that was never opened still shows the message that the Matches list has.
+    const lastMessage = selectMatch(getState(), conversationId)?.lastMessage;
+    if (lastMessage) dispatch(storeMessages(conversationId, [lastMessage]));
+  } else if (history?.error) {
+    await dispatch(loadOlderMessages(conversationId));
   }
-};
-
-export const loadOlderMessages = (conversationId) => async (dispatch, getState) => {
-  const { history, messages } = selectConversation(getState(), conversationId);
-  if (history?.isLoading || !hasOlderMessages(messages)) return;
-  const loadThunk = loadPage(conversationId, { beforeSequence: messages[0].sequence });
-  await dispatch(trackRequest(conversationId, 'history', loadThunk));
 };
 
 /**
@@ -81,9 +84,12 @@ export const loadOlderMessages = (conversationId) => async (dispatch, getState) 
  */
 export const receiveLiveMessage = (message) => (dispatch, getState) => {
   const { conversationId } = message;
+  const { catchUp, messages } = selectConversation(getState(), conversationId);
+  const isFillingGap = catchUp?.isLoading && hasSequenceGap(messages);
+
   dispatch(updateLastMessage(message));
   dispatch(storeMessages(conversationId, [message]));
-  if (hasSequenceGap(selectMessages(getState(), conversationId))) {
+  if (!isFillingGap && hasSequenceGap(selectMessages(getState(), conversationId))) {
     dispatch(catchUpConversation(conversationId));
   }
 };

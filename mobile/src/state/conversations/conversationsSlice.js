@@ -47,6 +47,7 @@ export const conversationsSlice = createSlice({
       updateConversation(state, conversationId, { readSequence: sequence });
     },
     addMessages: (state, { payload: { conversationId, messages } }) => {
+      if (getConversation(state, conversationId).isEnded) return;
       updateConversation(state, conversationId, {
         messages: mergeMessages(getMessages(state, conversationId), messages),
       });
@@ -61,12 +62,12 @@ export const conversationsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(storeTranslations, (state, { payload: results }) => {
-      const doneResults = results.filter(isTranslationFinal);
-      const resultsByKey = new Map(doneResults.map((text) => [getTranslationKey(text), text]));
+      const finalResults = results.filter(isTranslationFinal);
+      const resultsByKey = new Map(finalResults.map((text) => [getTranslationKey(text), text]));
       for (const [conversationId, { messages }] of Object.entries(current(state).byId)) {
         messages.forEach(({ text }, index) => {
-          const result =
-            text && !isTranslationFinal(text) && resultsByKey.get(getTranslationKey(text));
+          if (!text || isTranslationFinal(text)) return;
+          const result = resultsByKey.get(getTranslationKey(text));
           if (result) state.byId[conversationId].messages[index].text = result;
         });
       }
@@ -80,15 +81,15 @@ export const conversationsSlice = createSlice({
 });
 
 export const {
-  blurConversation,
-  mountConversation,
-  unmountConversation,
-  endConversation,
-  focusConversation,
-  setReadSequence,
   addMessages,
+  blurConversation,
+  endConversation,
   finishRequest,
+  focusConversation,
+  mountConversation,
+  setReadSequence,
   startRequest,
+  unmountConversation,
 } = conversationsSlice.actions;
 export const { selectConversation, selectMessages, selectOpenConversationId } =
   conversationsSlice.selectors;

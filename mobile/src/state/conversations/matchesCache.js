@@ -23,10 +23,7 @@ export const selectMatches = createSelector([(state) => selectMatchesResult(stat
 export const selectMatch = (state, matchId) =>
   selectMatches(state).find(({ id }) => id === matchId);
 
-const patchPages = (recipe) =>
-  patchCachedQuery('listMatches', 'Matches', (data) => {
-    recipe(data);
-  });
+const patchPages = (recipe) => patchCachedQuery('listMatches', 'Matches', recipe);
 
 /**
  * Calls `recipe(match, pages)` on the cache. The totals on the first page also cover matches that

@@ -1,6 +1,6 @@
 /**
  * Functions over a conversation's messages, which ascend by `sequence`. The server numbers them
- * from 1 with no holes, so a hole means that the app has missed a message.
+ * from 1 with no gaps, so a gap means that the app has missed a message.
  *
  * @typedef {import('../../api/generated/schema').ChatMessage} ChatMessage
  */
@@ -23,7 +23,7 @@ export const mergeMessages = (cachedMessages, receivedMessages) => {
   return [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
 };
 
-/** @returns {ChatMessage[]} The messages before the first hole. */
+/** @returns {ChatMessage[]} The messages before the first gap. */
 export const getContiguousMessages = (messages) =>
   messages.filter(({ sequence }, index) => sequence === messages[0].sequence + index);
 

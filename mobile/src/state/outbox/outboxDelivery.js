@@ -8,7 +8,12 @@ import { discoveryApi } from '../../api/discoveryApi';
 import { reportNoResponse } from '../../api/requestEvents';
 import { setReadSequence } from '../conversations/conversationsSlice';
 import { receiveLiveMessage } from '../conversations/conversationThunks';
-import { clearUnreadCount, receiveMatch, removeMatch } from '../conversations/matchesCache';
+import {
+  clearUnreadCount,
+  receiveMatch,
+  removeMatch,
+  selectMatch,
+} from '../conversations/matchesCache';
 import { excludeProfile } from '../excludedProfilesSlice';
 import { subtractLike } from './outboxSelectors';
 import { failEntry, removeEntry } from './outboxSlice';
@@ -39,10 +44,10 @@ const sendLike = (body, entryId) => async (dispatch, getState) => {
       account.allowance = subtractLike(account.allowance, body);
     }),
   );
-  // A repeated like is free and a new day resets the count, so the server confirms a zero.
-  const { likesRemaining, priorityLikeBalance } = selectAccount(getState())?.allowance ?? {};
-  const remainingCount = body.priority ? priorityLikeBalance : likesRemaining;
-  if (remainingCount === 0) dispatch(invalidateTags(['Account']));
+  // The subtraction is wrong if a refetch already included this like, or a new day has begun, so
+  // the server confirms a paid balance and a zero.
+  const likesRemaining = selectAccount(getState())?.allowance.likesRemaining;
+  if (body.priority || likesRemaining === 0) dispatch(invalidateTags(['Account']));
   if (data.match) dispatch(receiveMatch(data.match));
   return undefined;
 };
@@ -59,13 +64,17 @@ const sendPass = (body, entryId) => async (dispatch, getState) => {
   return undefined;
 };
 
-const sendReadReceipt = (body, entryId) => async (dispatch) => {
+const sendReadReceipt = (body, entryId) => async (dispatch, getState) => {
   const { error } = await dispatch(markConversationRead.initiate(body, { track: false }));
   if (error) return error;
 
   dispatch(removeEntry(entryId));
   // A list that was refetched while the receipt was queued has the previous unread count.
   dispatch(clearUnreadCount(body));
+  // If later messages exist, only the server knows how many of them are unread.
+  if (selectMatch(getState(), body.conversationId)?.unreadCount > 0) {
+    dispatch(invalidateTags(['Matches']));
+  }
   return undefined;
 };
 

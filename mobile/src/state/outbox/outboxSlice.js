@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { setServerReachable } from '../connectionSlice';
-import { endConversation, addMessages } from '../conversations/conversationsSlice';
+import { addMessages, endConversation } from '../conversations/conversationsSlice';
 
 const removeEntries = (state, shouldRemove) => {
   for (const listName of ['queuedEntries', 'failedEntries']) {
@@ -16,7 +16,8 @@ const removeEntries = (state, shouldRemove) => {
  * Writes that the server has not confirmed yet.
  *
  * An entry is `{id, kind, queueKey, body, failureCount}`. Entries with the same `queueKey` are sent
- * one at a time, in order. A failed entry also has its `error`, and waits for the member.
+ * one at a time, in order. A swipe also has its `profile`, and a message its `createdAt`. A failed
+ * entry has its `error`, and waits for the member.
  */
 export const outboxSlice = createSlice({
   name: 'outbox',
