@@ -13,6 +13,8 @@ export const sessionSlice = createSlice({
       banNotice: null,
     }),
     markSignedOut: (state) => ({ ...state, status: 'signedOut', accountId: null }),
+    // Unlike `markSignedOut`, this keeps the persisted state for its owner's next sign-in.
+    markTokenUnreadable: (state) => ({ ...state, status: 'signedOut' }),
     dismissBanNotice: (state) => ({ ...state, banNotice: null }),
   },
   extraReducers: (builder) => {
@@ -28,6 +30,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { dismissBanNotice, markSignedIn, markSignedOut } = sessionSlice.actions;
+export const { dismissBanNotice, markSignedIn, markSignedOut, markTokenUnreadable } =
+  sessionSlice.actions;
 export const { selectAccountId, selectBanNotice, selectIsSignedIn, selectSessionStatus } =
   sessionSlice.selectors;

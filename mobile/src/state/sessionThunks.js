@@ -5,7 +5,7 @@ import { authApi } from '../api/authApi';
 import { baseApi } from '../api/baseApi';
 import { getSessionToken, setSessionToken } from '../api/client';
 import { markSocketInterrupted } from './connectionSlice';
-import { selectAccountId, markSignedIn, markSignedOut } from './sessionSlice';
+import { markSignedIn, markSignedOut, markTokenUnreadable, selectAccountId } from './sessionSlice';
 
 const TOKEN_REFRESH_AGE_MS = 3 * 24 * 60 * 60 * 1000;
 
@@ -59,8 +59,15 @@ export const endSession = () => async (dispatch) => {
 export const restoreSession =
   () =>
   async (dispatch, getState, { services }) => {
-    // Android cannot decrypt a token whose keystore key was lost, so the member signs in again.
-    const token = await services.tokenStorage.getToken().catch(() => null);
+    let token;
+    try {
+      token = await services.tokenStorage.getToken();
+    } catch {
+      // The iOS keychain is locked, or Android has lost the key. The member signs in again.
+      dispatch(baseApi.util.resetApiState());
+      dispatch(markTokenUnreadable());
+      return;
+    }
     await dispatch(token ? activateToken(token) : eraseAccountState());
   };
 
