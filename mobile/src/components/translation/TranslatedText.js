@@ -29,9 +29,8 @@ const TranslatedText = ({ value, subject, isToggleVisible = true, numberOfLines,
     return isToggleVisible ? `${source} · ${t('translation.showOriginal')}` : source;
   };
 
-  const handleTagPress = { failed: retryTranslation, done: isToggleVisible && toggleOriginal }[
-    status
-  ];
+  const isTagPressable = status === 'failed' || (status === 'done' && isToggleVisible);
+  const handleTagPress = status === 'failed' ? retryTranslation : toggleOriginal;
   const tag = <TranslationTag status={status} doneLabel={getDoneLabel()} />;
 
   return (
@@ -44,7 +43,7 @@ const TranslatedText = ({ value, subject, isToggleVisible = true, numberOfLines,
       >
         {text}
       </AppText>
-      {handleTagPress ? (
+      {isTagPressable ? (
         <AppPressable onPress={handleTagPress} style={styles.tagButton}>
           {tag}
         </AppPressable>

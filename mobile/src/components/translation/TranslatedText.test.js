@@ -15,11 +15,17 @@ const renderText = (value) =>
 const emitResult = (text) =>
   act(async () => fakeSocket.emit('translation:ready', { translations: [text] }));
 
-test('the tag names the source language and toggles to the original', async () => {
+test('a translated text names its source language', async () => {
   await renderText(DONE_TEXT);
-  expect(screen.getByText('Hello')).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByText('Translated from Japanese · Show original'));
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+  expect(screen.getByText(/^Translated from Japanese/)).toBeOnTheScreen();
+});
+
+test('the tag toggles to the original', async () => {
+  await renderText(DONE_TEXT);
+
+  fireEvent.press(screen.getByText(/Show original/));
 
   expect(screen.getByText('こんにちは')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { selectDraft } from '../../../state/conversations/draftsSlice';
 import { selectUnsentMessages } from '../../../state/outbox';
 import { selectLatestTranslation } from '../../../state/translationsSlice';
 import AppText from '../../layout/AppText';
+import { getMessageText } from '../utils/getMessageText';
 
 /** One line for a conversation: an unread message, else unsent text, else the last message. */
 const ConversationPreview = ({ match, style }) => {
@@ -16,20 +17,18 @@ const ConversationPreview = ({ match, style }) => {
 
   const formatOwnText = (text) => t('chat.messageFrom', { name: t('chat.you'), text });
 
-  const getLastMessageText = () => {
-    if (!translation) return t(`calls.events.${lastMessage.kind}`);
-    if (lastMessage.senderId !== profile.userId) return formatOwnText(translation.originalText);
-    return translation.translatedText ?? translation.originalText;
-  };
+  const isOwnText = translation && lastMessage.senderId !== profile.userId;
+  const lastMessageText = isOwnText
+    ? formatOwnText(translation.originalText)
+    : getMessageText(t, lastMessage, translation);
+  const hasFailedMessage = unsentEntries.some(({ error }) => error);
 
   const getPreview = () => {
-    if (unreadCount > 0)
-      return { text: getLastMessageText(), color: 'text', variant: 'smallStrong' };
-    if (unsentEntries.some(({ error }) => error))
-      return { text: t('chat.notSent'), color: 'danger' };
+    if (unreadCount > 0) return { text: lastMessageText, color: 'text', variant: 'smallStrong' };
+    if (hasFailedMessage) return { text: t('chat.notSent'), color: 'danger' };
     if (draft) return { text: t('matches.draft', { text: draft }), color: 'accentText' };
     if (unsentEntries.length > 0) return { text: formatOwnText(unsentEntries.at(-1).body.text) };
-    return { text: getLastMessageText() };
+    return { text: lastMessageText };
   };
 
   const { text, color = 'textMuted', variant = 'small' } = getPreview();

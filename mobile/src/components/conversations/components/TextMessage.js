@@ -33,6 +33,18 @@ const TextMessage = ({ message, profile, timeZone, isNewest, onSelect }) => {
     : t('translation.showOriginal');
   const senderName = isOwn ? t('chat.you') : profile.name;
 
+  const handlePress = () => {
+    if (hasTag && status === 'failed') retryTranslation();
+    else if (isOwn || status === 'done') toggleOriginal();
+  };
+
+  const handleLongPress = () =>
+    onSelect({
+      text,
+      createdAt: message.createdAt,
+      checkableMessage: isOwn && status !== 'skipped' ? message : null,
+    });
+
   return (
     <View style={styles.message}>
       <Bubble
@@ -40,14 +52,8 @@ const TextMessage = ({ message, profile, timeZone, isNewest, onSelect }) => {
         label={`${t('chat.messageFrom', { name: senderName, text })}, ${time}`}
         accessibilityHint={getTranslationTagLabel(t, status, toggleLabel)}
         isOwn={isOwn}
-        onPress={hasTag && status === 'failed' ? retryTranslation : toggleOriginal}
-        onLongPress={() =>
-          onSelect({
-            text,
-            createdAt: message.createdAt,
-            checkableMessage: isOwn && status !== 'skipped' ? message : null,
-          })
-        }
+        onPress={handlePress}
+        onLongPress={handleLongPress}
       >
         {hasTag && (
           <TranslationTag

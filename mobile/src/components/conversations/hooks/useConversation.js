@@ -7,8 +7,8 @@ import {
   blurConversation,
   focusConversation,
   mountConversation,
-  unmountConversation,
   selectConversation,
+  unmountConversation,
 } from '../../../state/conversations/conversationsSlice';
 import { selectMatch } from '../../../state/conversations/matchesCache';
 

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectLatestTranslation } from '../../../state/translationsSlice';
 import useAnnouncement from '../../layout/hooks/useAnnouncement';
+import { getMessageText } from '../utils/getMessageText';
 
 /** Reads a message that arrives in the open chat to screen reader users, once it is translated. */
 const useMessageAnnouncement = (match, messages) => {
@@ -13,13 +14,10 @@ const useMessageAnnouncement = (match, messages) => {
   const message = messages.findLast(({ senderId }) => senderId === userId);
   const translation = useSelector((state) => selectLatestTranslation(state, message?.text));
 
-  const getText = () =>
-    translation
-      ? (translation.translatedText ?? translation.originalText)
-      : t(`calls.events.${message.kind}`);
-
   const isReady = message?.sequence > initialSequence && translation?.status !== 'pending';
-  useAnnouncement(isReady ? t('chat.messageFrom', { name, text: getText() }) : null);
+  useAnnouncement(
+    isReady ? t('chat.messageFrom', { name, text: getMessageText(t, message, translation) }) : null,
+  );
 };
 
 export default useMessageAnnouncement;
