@@ -5,7 +5,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { clearSession } from '../src/state/sessionThunks';
+import { fakeServer, HEALTH_ROUTE } from './fakeServer';
+import { fakeSocket } from './fakeSocket';
 
 beforeEach(() => AppState.addEventListener.mockClear());
 
@@ -13,9 +14,23 @@ beforeEach(() => AppState.addEventListener.mockClear());
 export const advanceTime = (durationMs = 50) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-export const setNetworkConnected = (isConnected) => {
+export const emitNetworkState = (networkState) => {
   const [listener] = NetInfo.addEventListener.mock.lastCall;
-  return act(async () => listener({ isConnected, isInternetReachable: isConnected }));
+  return act(async () => listener(networkState));
+};
+
+export const setNetworkConnected = (isConnected) => {
+  if (isConnected) fakeServer.respond(HEALTH_ROUTE, null);
+  else fakeServer.refuse(HEALTH_ROUTE, 503);
+  return emitNetworkState({ isConnected });
+};
+
+/** Joins a network that allows HTTP and blocks WebSockets, and lets 3 connection attempts fail. */
+export const blockSocket = async () => {
+  fakeSocket.isReachable = false;
+  await act(async () => fakeSocket.disconnect());
+  for (let index = 0; index < 3; index += 1) await act(fakeSocket.reconnect);
+  await advanceTime();
 };
 
 export const setAppState = (appState) =>
@@ -23,11 +38,4 @@ export const setAppState = (appState) =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)),
   );
 
-/** Stops `store` and leaves its persisted state for the next one. */
-export const quitApp = async (store) => {
-  await advanceTime();
-  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  await store.dispatch(clearSession());
-  await advanceTime();
-  await AsyncStorage.multiSet(storedEntries);
-};
+export const readStoredEntries = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

@@ -1,5 +1,7 @@
 import { apiClient } from '../src/api/client';
 
+export const HEALTH_ROUTE = 'GET /health';
+
 let handlersByRoute = new Map();
 let requests = [];
 
@@ -27,10 +29,20 @@ export const fakeServer = {
   refuse: (route, status, error) => {
     handlersByRoute.set(route, () => Promise.reject({ response: { status, data: error } }));
   },
+  /** Makes the current handler of `route` run `delayMs` after each request. */
+  delay: (route, delayMs) => {
+    const handleRequest = handlersByRoute.get(route);
+    handlersByRoute.set(route, async (request) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return handleRequest(request);
+    });
+  },
   getRequests: (route) => requests.filter((request) => !route || request.route === route),
+  getRequestBodies: (route) => fakeServer.getRequests(route).map(({ body }) => body),
   reset: () => {
     handlersByRoute = new Map();
     requests = [];
+    fakeServer.respond(HEALTH_ROUTE, null);
   },
 };
 

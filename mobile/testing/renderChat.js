@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import ChatScreen from '../src/components/conversations/ChatScreen';
 import useMatches from '../src/state/hooks/useMatches';
 import { CONVERSATION_ID } from './chatFactories';
@@ -17,10 +15,4 @@ export const renderChat = async (options) => {
   await advanceTime();
   await advanceTime();
   return view;
-};
-
-/** Presses a button, and waits for its requests and for a sheet's transition. */
-export const pressAndWait = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(300);
 };

@@ -7,7 +7,7 @@ import {
   getSessionToken,
   NETWORK_ERROR,
 } from './client';
-import { reportNoResponse, rejectSession } from './requestEvents';
+import { rejectSession, reportNoResponse } from './requestEvents';
 
 const sendRequest = async (config, { dispatch, extra, signal, type }) => {
   // Events keep a query's result current, so the socket must be open before the query is sent.

@@ -14,4 +14,4 @@ export const billingApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useActivateBoostMutation, useRecordPurchaseMutation } = billingApi;
+export const { useActivateBoostMutation } = billingApi;

@@ -1,6 +1,7 @@
 import { create } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const HEALTH_CHECK_TIMEOUT_MS = 8000;
 
 export const NETWORK_ERROR = { code: 'network' };
 
@@ -17,6 +18,13 @@ export const setSessionToken = (token) => {
 
 export const getAuthorizationHeaders = () =>
   sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
+
+/** Resolves to whether the API and its databases respond. */
+export const checkServerHealth = () =>
+  apiClient
+    .get('/health', { timeout: HEALTH_CHECK_TIMEOUT_MS })
+    .then(() => true)
+    .catch(() => false);
 
 /** Returns the ErrorResponse of a failed request with its `status`, or NETWORK_ERROR. */
 export const convertAxiosError = ({ response }) => {

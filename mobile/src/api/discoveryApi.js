@@ -3,15 +3,26 @@ import { baseApi, createSuccessHandler, definePagedQuery, invalidateTags } from 
 
 const EMPTY_FEED = { pages: [{ items: [], nextCursor: null }], pageParams: [''] };
 
+/** Empties and reloads the feed, so that no card of the previous preferences can be swiped. */
+const rebuildFeed = () => async (dispatch) => {
+  const { getRunningQueryThunk, prefetch, updateQueryData } = baseApi.util;
+  dispatch(updateQueryData('getFeed', undefined, () => EMPTY_FEED));
+  const outdatedRequest = dispatch(getRunningQueryThunk('getFeed'));
+  if (outdatedRequest) {
+    outdatedRequest.abort();
+    await outdatedRequest;
+  }
+  dispatch(prefetch('getFeed', undefined, { force: true }));
+};
+
 export const discoveryApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     savePreferences: build.mutation({
       query: (data) => ({ method: 'PUT', url: '/preferences', data }),
       onQueryStarted: createSuccessHandler(({ data, dispatch }) => {
         dispatch(patchAccount((account) => ({ ...account, preferences: data })));
-        // No card from the previous preferences can be swiped while the new feed loads.
-        dispatch(baseApi.util.updateQueryData('getFeed', undefined, () => EMPTY_FEED));
-        dispatch(invalidateTags(['Feed', 'Picks']));
+        dispatch(invalidateTags(['Picks']));
+        dispatch(rebuildFeed());
       }),
     }),
     // The first page of a refetched feed starts at the first profile that is not yet swiped.

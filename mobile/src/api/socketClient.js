@@ -35,9 +35,13 @@ export const createSocketClient = (apiUrl) => {
     /** Connects for a new session, and resolves to whether the first attempt succeeded in time. */
     startFirstAttempt: () => {
       firstAttempt = new Promise((resolve) => {
-        socket.once('connect', () => resolve(true));
-        socket.once('connect_error', () => resolve(false));
-        setTimeout(() => resolve(false), FIRST_ATTEMPT_TIMEOUT_MS);
+        const timeoutId = setTimeout(() => resolve(false), FIRST_ATTEMPT_TIMEOUT_MS);
+        const finishAttempt = () => {
+          clearTimeout(timeoutId);
+          resolve(socket.connected);
+        };
+        socket.once('connect', finishAttempt);
+        socket.once('connect_error', finishAttempt);
       });
       socket.connect();
       return firstAttempt;

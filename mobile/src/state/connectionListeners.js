@@ -1,51 +1,55 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { checkServerHealth } from '../api/client';
 import { reportNoResponse } from '../api/requestEvents';
-import { setAppActive, setServerReachable, selectIsOffline } from './connectionSlice';
+import { selectIsOffline, setAppActive, setServerReachable } from './connectionSlice';
 import { hasChanged } from './listenerPredicates';
 import { selectIsSignedIn } from './sessionSlice';
 
-const HEALTH_CHECK_TIMEOUT_MS = 8000;
 const OFFLINE_CHECK_INTERVAL_MS = 3000;
 
-/** Tracks the app state, and whether the server is reachable. If not, the app is offline. */
-export const addConnectionListeners = (startListening, dispatch, apiUrl) => {
-  // Until the first failure, the app's own requests and heartbeats show that the server responds.
-  let isHealthCheckEnabled = false;
+const checkForRecovery = () => async (dispatch, getState) => {
+  if (selectIsOffline(getState()) && (await checkServerHealth()))
+    dispatch(setServerReachable(true));
+};
 
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => {
-      // Android also reports its own verdict, and netinfo emits no event to correct a wrong one.
-      dispatch(setServerReachable(response.ok));
-      return response.ok;
-    },
-    reachabilityRequestTimeout: HEALTH_CHECK_TIMEOUT_MS,
-    reachabilityShortTimeout: OFFLINE_CHECK_INTERVAL_MS,
-    reachabilityShouldRun: () => isHealthCheckEnabled,
-  });
-
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) isHealthCheckEnabled = true;
-    // `isInternetReachable` is null while a check is in flight.
-    if (isHealthCheckEnabled && typeof isInternetReachable === 'boolean') {
-      dispatch(setServerReachable(isInternetReachable));
-    }
-  });
+/** Dispatches the changes of the phone's network and of the app state. */
+export const addDeviceListeners = (dispatch) => {
+  // netinfo's `isInternetReachable` is not used: on iOS it requests a third party's URL, and on
+  // Android it is false on any network that fails the system's own check.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected }) =>
+    dispatch(isConnected === false ? setServerReachable(false) : checkForRecovery()),
+  );
 
   AppState.addEventListener('change', (appState) => {
     // iOS reports "inactive" under system dialogs, while the app stays visible and connected.
     if (appState !== 'inactive') dispatch(setAppActive(appState === 'active'));
   });
+};
 
+/** The app is offline from a network loss or a failed health check until a check succeeds. */
+export const addConnectionListeners = (startListening) => {
+  // Failures during a check share it, so an outage is detected within the check's timeout.
   startListening({
     actionCreator: reportNoResponse,
-    effect: (action, { getState }) => {
-      isHealthCheckEnabled = true;
-      if (!selectIsOffline(getState())) NetInfo.refresh();
+    effect: async (action, { dispatch, getState, subscribe, unsubscribe }) => {
+      if (selectIsOffline(getState())) return;
+      unsubscribe();
+      if (!(await checkServerHealth())) dispatch(setServerReachable(false));
+      subscribe();
+    },
+  });
+
+  startListening({
+    predicate: hasChanged(selectIsOffline),
+    effect: async (action, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      while (selectIsOffline(getState())) {
+        await delay(OFFLINE_CHECK_INTERVAL_MS);
+        await dispatch(checkForRecovery());
+      }
     },
   });
 

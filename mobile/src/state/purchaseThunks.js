@@ -1,9 +1,7 @@
 import { billingApi } from '../api/billingApi';
-import { selectIsAppActive, selectIsSocketConnected } from './connectionSlice';
-import { hasBecomeTrue } from './listenerPredicates';
 import {
-  purchaseCompleted,
-  purchaseSettled,
+  addPurchase,
+  removePurchase,
   selectPurchaserId,
   selectUnrecordedPurchases,
 } from './purchasesSlice';
@@ -24,7 +22,7 @@ const recordTransaction =
     );
     if (error && !FINAL_ERROR_CODES.includes(error.code))
       return { status: 'unrecorded', productId, error };
-    dispatch(purchaseSettled(storeTransactionId));
+    dispatch(removePurchase(storeTransactionId));
     return { status: error ? 'refused' : 'recorded', productId, error };
   };
 
@@ -41,7 +39,7 @@ export const purchaseProduct =
     }
     if (!transaction) return { status: 'cancelled' };
 
-    dispatch(purchaseCompleted({ ...transaction, accountId }));
+    dispatch(addPurchase({ ...transaction, accountId }));
     await flushState();
     return dispatch(recordTransaction(transaction));
   };
@@ -79,10 +77,3 @@ export const retryUnrecordedPurchases = () => async (dispatch, getState) => {
   );
   return results.at(-1);
 };
-
-/** Retries on launch, on sign-in, on reconnect and on return to the foreground. */
-export const addPurchaseListener = (startListening) =>
-  startListening({
-    predicate: hasBecomeTrue((state) => selectIsSocketConnected(state) && selectIsAppActive(state)),
-    effect: (action, { dispatch }) => dispatch(retryUnrecordedPurchases()),
-  });

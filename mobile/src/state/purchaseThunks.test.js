@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../testing/factories';
 import { buildToken, fakeServer } from '../../testing/fakeServer';
 import { fakeSocket } from '../../testing/fakeSocket';
-import { createTestStore } from '../../testing/renderWithProviders';
+import { createTestStore } from '../../testing/testStore';
 import { selectIsSocketConnected } from './connectionSlice';
 import { selectUnrecordedPurchases } from './purchasesSlice';
 import { purchaseProduct, restorePurchases } from './purchaseThunks';
@@ -28,7 +28,7 @@ const signInAgain = async (store, account) => {
   await waitFor(() => expect(selectIsSocketConnected(store.getState())).toBe(true));
 };
 
-const getSentTransactions = () => fakeServer.getRequests(PURCHASE_ROUTE).map(({ body }) => body);
+const getSentTransactions = () => fakeServer.getRequestBodies(PURCHASE_ROUTE);
 
 test('an unrecorded purchase is sent again on reconnect, and then forgotten', async () => {
   const store = await purchaseWithRefusal(503, 'billing_unavailable');

@@ -10,10 +10,10 @@ export const purchasesSlice = createSlice({
   name: 'purchases',
   initialState: { byTransactionId: {} },
   reducers: {
-    purchaseCompleted: (state, { payload: purchase }) => {
+    addPurchase: (state, { payload: purchase }) => {
       state.byTransactionId[purchase.storeTransactionId] = purchase;
     },
-    purchaseSettled: (state, { payload: storeTransactionId }) => {
+    removePurchase: (state, { payload: storeTransactionId }) => {
       delete state.byTransactionId[storeTransactionId];
     },
   },
@@ -23,7 +23,7 @@ export const purchasesSlice = createSlice({
   },
 });
 
-export const { purchaseCompleted, purchaseSettled } = purchasesSlice.actions;
+export const { addPurchase, removePurchase } = purchasesSlice.actions;
 export const { selectPurchaserId } = purchasesSlice.selectors;
 
 export const selectUnrecordedPurchases = createSelector(

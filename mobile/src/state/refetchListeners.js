@@ -1,6 +1,6 @@
 import { selectAccount } from '../api/accountApi';
 import { invalidateTags } from '../api/baseApi';
-import { selectIsAppActive, selectIsReconnected, selectIsSocketConnected } from './connectionSlice';
+import { selectCanSynchronize, selectWasInterrupted } from './connectionSlice';
 import { selectOpenConversationId } from './conversations/conversationsSlice';
 import { catchUpConversation } from './conversations/conversationThunks';
 import { hasBecomeTrue } from './listenerPredicates';
@@ -29,16 +29,18 @@ const hasAccountFieldChanged = (fieldName) => (action, state, previousState) => 
   return Boolean(account && previousAccount) && account[fieldName] !== previousAccount[fieldName];
 };
 
-const refetchAllData = (action, { dispatch, getState }) => {
-  if (!selectIsSocketConnected(getState())) return;
-  dispatch(invalidateTags(['Account']));
-  dispatch(refetchTranslatedData());
-};
+/** Becomes true on reconnect and on return to the foreground. */
+const selectHasResumed = (state) => selectWasInterrupted(state) && selectCanSynchronize(state);
 
 /** Refetches cached data at the moments when socket events have not kept it current. */
 export const addRefetchListeners = (startListening) => {
-  startListening({ predicate: hasBecomeTrue(selectIsReconnected), effect: refetchAllData });
-  startListening({ predicate: hasBecomeTrue(selectIsAppActive), effect: refetchAllData });
+  startListening({
+    predicate: hasBecomeTrue(selectHasResumed),
+    effect: (action, { dispatch }) => {
+      dispatch(invalidateTags(['Account']));
+      dispatch(refetchTranslatedData());
+    },
+  });
 
   startListening({
     predicate: hasAccountFieldChanged('language'),

@@ -1,12 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { ACCOUNT_ID, buildMatch, CONVERSATION_ID } from '../../testing/chatFactories';
-import { advanceTime, quitApp, setNetworkConnected } from '../../testing/device';
+import createTestServices from '../../testing/createTestServices';
+import { advanceTime, readStoredEntries, setNetworkConnected } from '../../testing/device';
 import { buildAccount, buildPublicProfile } from '../../testing/factories';
 import { buildToken, fakeServer } from '../../testing/fakeServer';
 import { fakeSocket } from '../../testing/fakeSocket';
-import { createTestStore } from '../../testing/renderWithProviders';
 import { serveConversation } from '../../testing/serveConversation';
+import { createTestStore, quitApp } from '../../testing/testStore';
 import { invalidateTags } from '../api/baseApi';
 import { getAuthorizationHeaders } from '../api/client';
 import { selectMatchToCelebrate } from './celebrationsSlice';
@@ -20,8 +19,23 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const PRIVATE_MESSAGE = { conversationId: CONVERSATION_ID, text: 'Private text', language: 'en' };
 const FIRST_ACCOUNT_PATTERN = new RegExp(`${ACCOUNT_ID}|${CONVERSATION_ID}|Private text`);
 
-const readStoredText = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const readStoredText = async () => JSON.stringify(await readStoredEntries());
+
+const queueMessageAndQuit = async () => {
+  const { store } = await createTestStore();
+  await setNetworkConnected(false);
+  store.dispatch(queueMessage(PRIVATE_MESSAGE));
+  await quitApp(store);
+};
+
+const launchWithUnreadableToken = async () => {
+  const tokenStorage = {
+    ...createTestServices().tokenStorage,
+    getToken: () => Promise.reject(new Error('The keychain is locked')),
+  };
+  const { store } = await createTestStore({ account: null, services: { tokenStorage } });
+  return store;
+};
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -44,10 +58,7 @@ test('after a 401, the next account neither sees nor sends data of the previous 
 });
 
 test('a launch with the token of another account erases the persisted state', async () => {
-  const { store } = await createTestStore();
-  await setNetworkConnected(false);
-  store.dispatch(queueMessage(PRIVATE_MESSAGE));
-  await quitApp(store);
+  await queueMessageAndQuit();
 
   await createTestStore({ account: buildAccount({ id: 'account-2' }) });
   await advanceTime();
@@ -56,10 +67,32 @@ test('a launch with the token of another account erases the persisted state', as
   expect(fakeSocket.sentMessages).toEqual([]);
 });
 
+test('the outbox survives a launch at which the token cannot be read', async () => {
+  await queueMessageAndQuit();
+  const store = await launchWithUnreadableToken();
+
+  await store.dispatch(startSession(buildToken(ACCOUNT_ID)));
+  await advanceTime();
+
+  expect(fakeSocket.sentMessages).toMatchObject([PRIVATE_MESSAGE]);
+});
+
+test('another account that signs in after an unreadable token gets none of the data', async () => {
+  await queueMessageAndQuit();
+  const store = await launchWithUnreadableToken();
+
+  fakeServer.respond('GET /me', buildAccount({ id: 'account-2' }));
+  await store.dispatch(startSession(buildToken('account-2')));
+  await advanceTime();
+
+  expect(JSON.stringify(store.getState())).not.toMatch(FIRST_ACCOUNT_PATTERN);
+  expect(fakeSocket.sentMessages).toEqual([]);
+});
+
 test('a response that arrives after a change of account is discarded', async () => {
   const { store } = await createTestStore();
-  const respondLate = (resolve) => setTimeout(resolve, 1000, { match: buildMatch() });
-  fakeServer.respond('POST /likes', () => new Promise(respondLate));
+  fakeServer.respond('POST /likes', { match: buildMatch() });
+  fakeServer.delay('POST /likes', 1000);
   store.dispatch(queueLike({ profile: buildPublicProfile() }));
   await advanceTime();
 

@@ -4,64 +4,17 @@ import { persistStore } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import { apiClient } from '../api/client';
 import { createSocketClient } from '../api/socketClient';
-import { celebrationsSlice } from './celebrationsSlice';
-import { clockSlice } from './clockSlice';
-import { addConnectionListeners } from './connectionListeners';
-import { connectionSlice } from './connectionSlice';
+import { addConnectionListeners, addDeviceListeners } from './connectionListeners';
 import { addConversationListeners } from './conversations/conversationListeners';
-import { conversationsSlice } from './conversations/conversationsSlice';
-import { draftsSlice } from './conversations/draftsSlice';
-import { deviceSlice } from './deviceSlice';
-import { excludedProfilesSlice } from './excludedProfilesSlice';
-import { likeCommentsSlice } from './likeCommentsSlice';
-import { onboardingSlice } from './onboardingSlice';
-import { addOutboxListener } from './outbox/outboxListener';
-import { outboxSlice } from './outbox/outboxSlice';
-import { persistAccountSlice, persistDeviceSlice, resetOnSignOut } from './persistence';
-import {
-  trimConversations,
-  trimExcludedUserIds,
-  trimQueries,
-  trimTranslations,
-} from './persistenceLimits';
-import { purchasesSlice } from './purchasesSlice';
-import { addPurchaseListener } from './purchaseThunks';
+import { addFeedListeners } from './feedListeners';
+import { addOutboxListeners } from './outbox/outboxListeners';
+import { addPurchaseListeners } from './purchaseListeners';
+import { createReducers } from './reducers';
 import { addRefetchListeners } from './refetchListeners';
 import { addSessionListeners } from './sessionListeners';
-import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
-import { settingsSlice } from './settingsSlice';
 import { addSocketListeners } from './socketListeners';
-import { translationsSlice } from './translationsSlice';
 import { addVisibilityListeners } from './visibilityListeners';
-
-const createReducers = () => ({
-  connection: connectionSlice.reducer,
-  purchases: persistDeviceSlice(purchasesSlice),
-  session: persistDeviceSlice(sessionSlice, { whitelist: ['accountId'] }),
-  settings: persistDeviceSlice(settingsSlice),
-
-  api: persistAccountSlice(baseApi, { whitelist: ['queries'], trim: trimQueries }),
-  celebrations: resetOnSignOut(celebrationsSlice.reducer),
-  clock: persistAccountSlice(clockSlice),
-  conversations: persistAccountSlice(conversationsSlice, {
-    whitelist: ['byId'],
-    trim: trimConversations,
-  }),
-  device: persistAccountSlice(deviceSlice),
-  drafts: persistAccountSlice(draftsSlice),
-  excludedProfiles: persistAccountSlice(excludedProfilesSlice, {
-    whitelist: ['userIds'],
-    trim: trimExcludedUserIds,
-  }),
-  likeComments: persistAccountSlice(likeCommentsSlice),
-  onboarding: persistAccountSlice(onboardingSlice),
-  outbox: persistAccountSlice(outboxSlice),
-  translations: persistAccountSlice(translationsSlice, {
-    whitelist: ['resultsByKey'],
-    trim: trimTranslations,
-  }),
-});
 
 /** Creates the store, restores the persisted state and resumes the stored session. */
 export const createAppStore = (services) => {
@@ -83,10 +36,12 @@ export const createAppStore = (services) => {
         .concat(baseApi.middleware),
   });
 
-  addConnectionListeners(startListening, store.dispatch, services.apiUrl);
+  addConnectionListeners(startListening);
   addConversationListeners(startListening);
-  addOutboxListener(startListening);
-  addPurchaseListener(startListening);
+  addDeviceListeners(store.dispatch);
+  addFeedListeners(startListening);
+  addOutboxListeners(startListening);
+  addPurchaseListeners(startListening);
   addRefetchListeners(startListening);
   addSessionListeners(startListening);
   addSocketListeners(socket, store.dispatch);

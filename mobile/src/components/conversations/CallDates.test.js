@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { ACCOUNT_ID, buildCall, CONVERSATION_ID } from '../../../testing/chatFactories';
 import { buildAccount } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
-import { pressAndWait, renderChat } from '../../../testing/renderChat';
+import { pressAndWait } from '../../../testing/fakeTimerActions';
+import { renderChat } from '../../../testing/renderChat';
 import { serveConversation } from '../../../testing/serveConversation';
 
 const PROPOSAL_ROUTE = `POST /conversations/${CONVERSATION_ID}/calls`;

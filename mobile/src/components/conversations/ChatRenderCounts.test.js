@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CONVERSATION_ID } from '../../../testing/chatFactories';
 import { advanceTime } from '../../../testing/device';
-import { pressAndWait, renderChat } from '../../../testing/renderChat';
+import { pressAndWait } from '../../../testing/fakeTimerActions';
+import { renderChat } from '../../../testing/renderChat';
 import { serveConversation } from '../../../testing/serveConversation';
 import { addMessages } from '../../state/conversations/conversationsSlice';
 import Bubble from './components/Bubble';

@@ -3,11 +3,12 @@ import * as Clipboard from 'expo-clipboard';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildMatch, buildMatchesPage, CONVERSATION_ID } from '../../../testing/chatFactories';
-import { advanceTime, setNetworkConnected } from '../../../testing/device';
+import { advanceTime, blockSocket, setNetworkConnected } from '../../../testing/device';
 import { buildAccount, buildTranslatedText } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
 import { fakeSocket } from '../../../testing/fakeSocket';
-import { pressAndWait, renderChat } from '../../../testing/renderChat';
+import { emitAndWait, pressAndWait } from '../../../testing/fakeTimerActions';
+import { renderChat } from '../../../testing/renderChat';
 import { MESSAGES_ROUTE, serveConversation } from '../../../testing/serveConversation';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -33,6 +34,17 @@ test('an incoming bubble toggles to its original', async () => {
   expect(screen.getByText('Original 1')).toBeOnTheScreen();
 });
 
+test('a bubble that was tapped while translating still shows its translation', async () => {
+  const message = server.storeMessage({ text: { status: 'pending', translatedText: null } });
+  await renderChat();
+  fireEvent.press(screen.getByText('Original 2'));
+
+  const text = { ...message.text, status: 'done', translatedText: 'Good night' };
+  await emitAndWait('message:translated', { text });
+
+  expect(screen.getByText('Good night')).toBeOnTheScreen();
+});
+
 test('an own bubble toggles to what the other member reads', async () => {
   await renderChat();
   await sendText('Hello');
@@ -51,6 +63,14 @@ test('a message shows as sending while offline, and as sent after reconnecting',
   await setNetworkConnected(true);
 
   expect(await screen.findByText(/^Sent 11:00/)).toBeOnTheScreen();
+});
+
+test('a banner explains the delay while only the socket cannot connect', async () => {
+  await renderChat();
+
+  await blockSocket();
+
+  expect(screen.getByText(/^Chat can’t connect/)).toBeOnTheScreen();
 });
 
 test('Retry sends a failed message', async () => {
@@ -129,7 +149,7 @@ test('a new message is announced once, after its translation', async () => {
     server.deliverMessage({ text: { status: 'pending', translatedText: null } }),
   );
   const text = { ...server.messages[1].text, status: 'done', translatedText: 'Good night' };
-  await act(async () => fakeSocket.emit('message:translated', { text }));
+  await emitAndWait('message:translated', { text });
 
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Yuki: Good night']]);
 });
@@ -153,12 +173,21 @@ test('the asleep hint appears when the active hours of the other member end', as
   expect(screen.getByText(/^Yuki is probably asleep/)).toBeOnTheScreen();
 });
 
-test('Unmatch asks first, then returns to Matches', async () => {
+test('Unmatch asks before it ends the match', async () => {
+  await renderChat();
+  await pressAndWait('More options');
+
+  await pressAndWait('Unmatch');
+
+  expect(screen.getByText('Unmatch Yuki?')).toBeOnTheScreen();
+  expect(fakeServer.getRequests(`DELETE /matches/${CONVERSATION_ID}`)).toEqual([]);
+});
+
+test('a confirmed Unmatch returns to Matches', async () => {
   fakeServer.respond(`DELETE /matches/${CONVERSATION_ID}`, null);
   const { getCurrentRoute } = await renderChat();
   await pressAndWait('More options');
   await pressAndWait('Unmatch');
-  expect(fakeServer.getRequests(`DELETE /matches/${CONVERSATION_ID}`)).toEqual([]);
 
   await pressAndWait('Unmatch');
 
@@ -168,7 +197,7 @@ test('Unmatch asks first, then returns to Matches', async () => {
 test('the chat closes when the match ends', async () => {
   await renderChat();
 
-  await act(async () => fakeSocket.emit('match:ended', { id: CONVERSATION_ID }));
+  await emitAndWait('match:ended', { id: CONVERSATION_ID });
 
   expect(screen.getByText('This chat has ended')).toBeOnTheScreen();
   expect(screen.queryByText('Translation 1')).not.toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   ACCOUNT_ID,
@@ -10,8 +10,7 @@ import {
 import { advanceTime } from '../../../testing/device';
 import { buildPublicProfile } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
-import { fakeSocket } from '../../../testing/fakeSocket';
-import { pressAndWait } from '../../../testing/renderChat';
+import { emitAndWait, pressAndWait } from '../../../testing/fakeTimerActions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import MatchesScreen from './MatchesScreen';
 
@@ -29,11 +28,6 @@ const renderMatches = async () => {
   const view = await renderWithProviders(<MatchesScreen />, { routeNames: ['Chat', 'Feed'] });
   await advanceTime();
   return view;
-};
-
-const emitEvent = async (eventName, payload) => {
-  await act(async () => fakeSocket.emit(eventName, payload));
-  await advanceTime();
 };
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T01:10:30Z') }));
@@ -55,11 +49,19 @@ test('an own last message is shown as it was written', async () => {
   expect(screen.getByText('You: Original 1')).toBeOnTheScreen();
 });
 
-test('a new match appears live and opens its chat', async () => {
+test('a new match appears live', async () => {
   serveMatches([]);
+  await renderMatches();
+
+  await emitAndWait('match:new', buildMatch());
+
+  expect(screen.getByRole('button', { name: 'Yuki' })).toBeOnTheScreen();
+});
+
+test('a press on a new match opens its chat', async () => {
+  serveMatches([buildMatch({ id: 'match-new' })]);
   const { getCurrentRoute } = await renderMatches();
 
-  await emitEvent('match:new', buildMatch({ id: 'match-new' }));
   await pressAndWait('Yuki');
 
   expect(getCurrentRoute()).toMatchObject({
@@ -75,7 +77,7 @@ test('a new message moves its conversation to the top', async () => {
   ]);
   await renderMatches();
 
-  await emitEvent('message:new', buildMessage({ conversationId: 'match-Hana', sequence: 2 }));
+  await emitAndWait('message:new', buildMessage({ conversationId: 'match-Hana', sequence: 2 }));
 
   expect(screen.getAllByRole('button')[0]).toHaveTextContent(/^Hana.*Translation 2/);
 });
@@ -92,7 +94,7 @@ test('an accepted call appears on its row', async () => {
   });
   serveMatches([match], { upcomingCalls: [callProposal] });
 
-  await emitEvent(
+  await emitAndWait(
     'message:new',
     buildMessage({ conversationId, sequence: 2, kind: 'call_accepted', callProposal }),
   );

@@ -1,13 +1,18 @@
 import { CONVERSATION_ID } from '../../../testing/chatFactories';
-import { advanceTime, setAppState, setNetworkConnected } from '../../../testing/device';
+import {
+  advanceTime,
+  blockSocket,
+  setAppState,
+  setNetworkConnected,
+} from '../../../testing/device';
 import { buildAccount } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
 import { fakeSocket } from '../../../testing/fakeSocket';
-import { createTestStore } from '../../../testing/renderWithProviders';
 import { MESSAGES_ROUTE, serveConversation } from '../../../testing/serveConversation';
+import { createTestStore } from '../../../testing/testStore';
 import { accountApi } from '../../api/accountApi';
 import { focusConversation, selectMessages } from './conversationsSlice';
-import { loadOlderMessages } from './conversationThunks';
+import { catchUpConversation, loadOlderMessages } from './conversationThunks';
 
 const PENDING_TEXT = { status: 'pending', translatedText: null };
 
@@ -59,6 +64,56 @@ test('a live message after more than one missed page gives every message once, i
   await advanceTime();
 
   expect(getSequences()).toEqual(buildRange(1, 124));
+});
+
+test('several live messages after a gap start one catch-up', async () => {
+  await openChat(1);
+  server.storeMessage();
+
+  buildRange(3, 7).forEach(() => server.deliverMessage());
+  await advanceTime();
+
+  const afterSequences = fakeServer
+    .getRequests(MESSAGES_ROUTE)
+    .map(({ params }) => params.afterSequence);
+  expect(afterSequences).toEqual([undefined, 1]);
+});
+
+test('history that failed to load offline is loaded on reconnect', async () => {
+  await openChat(60);
+  await setNetworkConnected(false);
+  fakeServer.refuse(MESSAGES_ROUTE, 503);
+  await store.dispatch(loadOlderMessages(CONVERSATION_ID));
+
+  serveConversation(60);
+  await setNetworkConnected(true);
+  await advanceTime();
+
+  expect(getSequences()).toEqual(buildRange(1, 60));
+});
+
+test('a page that arrives after the match has ended is not stored', async () => {
+  await openChat(1);
+  server.storeMessage();
+  fakeServer.delay(MESSAGES_ROUTE, 1000);
+  store.dispatch(catchUpConversation(CONVERSATION_ID));
+
+  fakeSocket.emit('match:ended', { id: CONVERSATION_ID });
+  await advanceTime(2000);
+
+  expect(getMessages()).toEqual([]);
+});
+
+test('the open chat catches up in the foreground when the socket cannot connect', async () => {
+  await openChat(1);
+  await blockSocket();
+  await setAppState('background');
+  server.storeMessage();
+
+  await setAppState('active');
+  await advanceTime();
+
+  expect(getSequences()).toEqual([1, 2]);
 });
 
 test('the open chat catches up on reconnect', async () => {

@@ -8,8 +8,9 @@ export const draftsSlice = createSlice({
   initialState: { texts: {}, languages: {} },
   reducers: {
     setDraft: (state, { payload: { conversationId, text } }) => {
+      // Reinserting the key keeps the drafts in the order of their last edit.
+      delete state.texts[conversationId];
       if (text) state.texts[conversationId] = text;
-      else delete state.texts[conversationId];
     },
     setWritingLanguage: (state, { payload: { conversationId, language } }) => {
       state.languages[conversationId] = language;

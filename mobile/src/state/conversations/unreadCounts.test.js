@@ -7,10 +7,11 @@ import {
 import { advanceTime, setAppState, setNetworkConnected } from '../../../testing/device';
 import { fakeServer } from '../../../testing/fakeServer';
 import { fakeSocket } from '../../../testing/fakeSocket';
-import { createTestStore } from '../../../testing/renderWithProviders';
 import { READ_RECEIPT_ROUTE, serveConversation } from '../../../testing/serveConversation';
+import { createTestStore } from '../../../testing/testStore';
 import { conversationsApi } from '../../api/conversationsApi';
 import { safetyApi } from '../../api/safetyApi';
+import { queueMessage } from '../outbox';
 import { blurConversation, focusConversation } from './conversationsSlice';
 import { selectMatches } from './matchesCache';
 
@@ -80,6 +81,29 @@ test('a message that was read offline stays read after reconnecting', async () =
 
   await setNetworkConnected(true);
   await advanceTime();
+
+  expect(getBadgeCount()).toBe(0);
+});
+
+test('opening a chat clears the count when its last message is an own one', async () => {
+  server.deliverMessage();
+  server.deliverMessage({ senderId: ACCOUNT_ID });
+
+  store.dispatch(focusConversation(CONVERSATION_ID));
+
+  expect(getBadgeCount()).toBe(0);
+});
+
+test('a message that was read and answered offline stays read after a slow receipt', async () => {
+  server.deliverMessage();
+  await setNetworkConnected(false);
+  store.dispatch(focusConversation(CONVERSATION_ID));
+  store.dispatch(queueMessage({ conversationId: CONVERSATION_ID, text: 'Hello', language: 'en' }));
+  store.dispatch(blurConversation(CONVERSATION_ID));
+  fakeServer.delay(READ_RECEIPT_ROUTE, 1000);
+
+  await setNetworkConnected(true);
+  await advanceTime(2000);
 
   expect(getBadgeCount()).toBe(0);
 });

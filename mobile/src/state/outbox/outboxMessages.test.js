@@ -1,8 +1,8 @@
 import { buildMessage, CONVERSATION_ID } from '../../../testing/chatFactories';
-import { advanceTime, quitApp, setNetworkConnected } from '../../../testing/device';
+import { advanceTime, setNetworkConnected } from '../../../testing/device';
 import { fakeSocket } from '../../../testing/fakeSocket';
-import { createTestStore } from '../../../testing/renderWithProviders';
 import { serveConversation } from '../../../testing/serveConversation';
+import { createTestStore, quitApp } from '../../../testing/testStore';
 import { selectConversation, selectMessages } from '../conversations/conversationsSlice';
 import { deleteFailedMessage, queueMessage, retryFailedMessage, selectUnsentMessages } from '.';
 

@@ -9,7 +9,6 @@ import { useStyles } from '../../../theme';
 import Banner from '../../layout/Banner';
 import EmptyState from '../../layout/EmptyState';
 import ErrorState from '../../layout/ErrorState';
-import OfflineBanner from '../../layout/OfflineBanner';
 import Screen from '../../layout/Screen';
 import ScreenHeader from '../../layout/ScreenHeader';
 import useConversation from '../hooks/useConversation';
@@ -17,6 +16,7 @@ import useShowMatches from '../hooks/useShowMatches';
 import ChatHeader from './ChatHeader';
 import ChatSkeleton from './ChatSkeleton';
 import Composer from './Composer';
+import ConnectionBanner from './ConnectionBanner';
 import MessageList from './MessageList';
 
 const Conversation = ({ conversationId }) => {
@@ -56,7 +56,7 @@ const Conversation = ({ conversationId }) => {
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <ChatHeader match={match} />
         <View style={styles.messages}>
-          <OfflineBanner style={styles.offlineBanner} />
+          <ConnectionBanner style={styles.connectionBanner} />
           <MessageList match={match} listRef={listRef} />
         </View>
         {account.status === 'suspended' ? (
@@ -76,6 +76,6 @@ const createStyles = ({ colors, spacing }) =>
     screen: { flex: 1, backgroundColor: colors.surface },
     fill: { flex: 1 },
     messages: { flex: 1, backgroundColor: colors.screenBackground },
-    offlineBanner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+    connectionBanner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
     notice: { margin: spacing.md },
   });

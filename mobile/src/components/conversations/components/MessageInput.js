@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import catalog from '../../../api/generated/catalog.json';
 import { getLanguageName } from '../../../i18n/displayNames';
 import useIsRightToLeft from '../../../i18n/useIsRightToLeft';
-import { setDraft, selectDraft } from '../../../state/conversations/draftsSlice';
+import { selectDraft, setDraft } from '../../../state/conversations/draftsSlice';
 import { queueMessage } from '../../../state/outbox';
 import { useStyles, useTheme } from '../../../theme';
 import { countCodePoints } from '../../../utils/text';
@@ -16,6 +16,8 @@ import Icon from '../../layout/Icon';
 
 const MAX_CODE_POINTS = catalog.limits.MessageSendRequest.text.maxLength;
 const COUNTER_THRESHOLD = MAX_CODE_POINTS - 200;
+// A longer paste is cut to this many UTF-16 units, and still shows that it is too long to send.
+const MAX_DRAFT_LENGTH = 5 * MAX_CODE_POINTS;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}]/u;
 
 /** The draft of a conversation. It is the only part of the chat that renders on a keystroke. */
@@ -68,6 +70,7 @@ const MessageInput = ({ conversationId, language, onLanguagePress, onSend }) => 
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accentIcon}
             maxFontSizeMultiplier={2}
+            maxLength={MAX_DRAFT_LENGTH}
             multiline
             style={[
               StyleSheet.absoluteFill,
@@ -89,7 +92,7 @@ const MessageInput = ({ conversationId, language, onLanguagePress, onSend }) => 
             maxFontSizeMultiplier={1.3}
             style={styles.language}
           >
-            {language}
+            {language.toUpperCase()}
           </AppText>
         </AppPressable>
         <AppPressable

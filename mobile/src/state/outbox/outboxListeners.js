@@ -34,7 +34,7 @@ const sendFirstEntry = async (queueKey, { delay, dispatch, extra, getState }) =>
 };
 
 /** Runs one loop for each queue, so that a retrying entry delays only its own queue. */
-export const addOutboxListener = (startListening) => {
+export const addOutboxListeners = (startListening) => {
   const runningQueueKeys = new Set();
 
   const runQueue = async (queueKey, listenerApi) => {

@@ -1,38 +1,40 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Buffer } from 'buffer';
 
-import { ACCOUNT_ID, buildMessage, CONVERSATION_ID } from '../../testing/chatFactories';
-import createTestServices from '../../testing/createTestServices';
-import { advanceTime, quitApp, setNetworkConnected } from '../../testing/device';
-import { buildPublicProfile } from '../../testing/factories';
-import { buildToken, fakeServer } from '../../testing/fakeServer';
-import { fakeSocket } from '../../testing/fakeSocket';
-import { createTestStore } from '../../testing/renderWithProviders';
-import { serveConversation } from '../../testing/serveConversation';
-import { selectAccount } from '../api/accountApi';
-import { flattenPages } from '../api/baseApi';
-import { conversationsApi } from '../api/conversationsApi';
-import { discoveryApi } from '../api/discoveryApi';
-import { selectMessages } from './conversations/conversationsSlice';
-import { setDraft, selectDraft } from './conversations/draftsSlice';
-import { selectIsProfileExcluded } from './excludedProfilesSlice';
-import { queueMessage, queuePass, selectUnsentMessages } from './outbox';
-import { selectSessionStatus } from './sessionSlice';
-import { createAppStore } from './store';
+import { ACCOUNT_ID, buildMessage, CONVERSATION_ID } from '../../../testing/chatFactories';
+import { advanceTime, readStoredEntries, setNetworkConnected } from '../../../testing/device';
+import { buildPublicProfile } from '../../../testing/factories';
+import { fakeServer } from '../../../testing/fakeServer';
+import { fakeSocket } from '../../../testing/fakeSocket';
+import { serveConversation } from '../../../testing/serveConversation';
+import { createTestStore, launchOffline, quitApp } from '../../../testing/testStore';
+import { selectAccount } from '../../api/accountApi';
+import { flattenPages } from '../../api/baseApi';
+import { conversationsApi } from '../../api/conversationsApi';
+import { discoveryApi } from '../../api/discoveryApi';
+import { selectMessages } from '../conversations/conversationsSlice';
+import { selectDraft, setDraft } from '../conversations/draftsSlice';
+import { selectIsProfileExcluded } from '../excludedProfilesSlice';
+import { queueMessage, queuePass, selectUnsentMessages } from '../outbox';
+import { selectSessionStatus } from '../sessionSlice';
 
 const { getFeed, getPicks } = discoveryApi.endpoints;
 const { listMatches } = conversationsApi.endpoints;
 
+const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const LONGEST_TEXT = '月'.repeat(2000);
+
 let store;
+
+const getLargestStoredByteCount = async () =>
+  Math.max(...(await readStoredEntries()).map(([, value]) => Buffer.byteLength(value)));
 
 const getCachedItems = (endpoint) => flattenPages(endpoint.select()(store.getState()).data);
 
 const restartOffline = async (changeStorage) => {
   await quitApp(store);
   await changeStorage?.();
-  fakeServer.reset();
-  fakeSocket.isReachable = false;
-  ({ store } = createAppStore(createTestServices({ token: buildToken(ACCOUNT_ID) })));
-  await advanceTime();
+  store = await launchOffline();
 };
 
 /** Serves an endless feed, in which page N holds the profile "user-N". */
@@ -94,13 +96,13 @@ test('a restored feed is refetched from its first page', async () => {
   expect(getCachedItems(getFeed)).toMatchObject([{ userId: 'user-1' }]);
 });
 
-test('a query that failed at an offline start is refetched when the socket connects', async () => {
+test('a query that failed at an offline start is refetched on reconnect', async () => {
   await restartOffline();
   await store.dispatch(getFeed.initiate());
 
   serveFeed();
   fakeSocket.isReachable = true;
-  fakeSocket.reconnect();
+  await setNetworkConnected(true);
   await advanceTime();
 
   expect(getCachedItems(getFeed)).toHaveLength(1);
@@ -145,12 +147,37 @@ test('a draft survives a restart', async () => {
   expect(selectDraft(store.getState(), CONVERSATION_ID)).toBe('I was thinking');
 });
 
-test('a cache of another version is discarded without losing the outbox', async () => {
+test('chats of the longest messages fit in the size that Android can read', async () => {
+  for (let index = 0; index < 20 * 30; index += 1) {
+    const text = { originalText: LONGEST_TEXT, translatedText: LONGEST_TEXT, sourceHash: index };
+    const conversationId = `match-${Math.floor(index / 30)}`;
+    const message = buildMessage({ conversationId, sequence: (index % 30) + 1, text });
+    fakeSocket.emit('message:new', message);
+    fakeSocket.emit('message:translated', message);
+  }
+  await advanceTime();
+
+  expect(await getLargestStoredByteCount()).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
+});
+
+test('the drafts that were edited longest ago are dropped first', async () => {
+  for (let index = 0; index < 500; index += 1) {
+    store.dispatch(setDraft({ conversationId: `match-${index}`, text: LONGEST_TEXT }));
+  }
+  store.dispatch(setDraft({ conversationId: 'match-0', text: 'Edited last' }));
+
+  await restartOffline();
+
+  expect(selectDraft(store.getState(), 'match-0')).toBe('Edited last');
+  expect(selectDraft(store.getState(), 'match-499')).toBe(LONGEST_TEXT);
+  expect(selectDraft(store.getState(), 'match-1')).toBe('');
+});
+
+test('an unreadable cache is discarded without losing the outbox', async () => {
   await setNetworkConnected(false);
   store.dispatch(queueMessage({ conversationId: CONVERSATION_ID, text: 'Hello', language: 'en' }));
 
-  const otherVersion = { _persist: JSON.stringify({ version: 0 }) };
-  await restartOffline(() => AsyncStorage.mergeItem('persist:api', JSON.stringify(otherVersion)));
+  await restartOffline(() => AsyncStorage.setItem('persist:api', '{"queries":'));
 
   expect(selectAccount(store.getState())).toBeUndefined();
   expect(selectUnsentMessages(store.getState(), CONVERSATION_ID)).toHaveLength(1);
