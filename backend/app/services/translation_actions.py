@@ -110,6 +110,6 @@ async def _get_like_source(uow: UnitOfWork, viewer: User, like_id: UUID) -> Sour
 
 async def _get_report(uow: UnitOfWork, viewer: User, report_id: UUID) -> Report:
     report = await uow.session.get(Report, report_id)
-    if report is None or not viewer.can_moderate:
+    if report is None or not viewer.can_moderate or report.reported_id == viewer.id:
         raise NotFoundError(f"Report {report_id} was not found")
     return report

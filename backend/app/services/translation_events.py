@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam
 
 from app.models import Match, MatchParticipant, Message, Translation
+from app.models.enums import TranslationStatus
 from app.schemas.events import MessageTranslatedEvent, TranslationReadyEvent
 from app.schemas.translation import TranslatedText
 from app.services.conversations import select_conversations
@@ -21,11 +22,13 @@ _SELECT_MESSAGE_READERS = (
 )
 
 
-async def emit_translation_events(uow: UnitOfWork, rows: Sequence[Translation]) -> None:
+async def emit_translation_events(
+    uow: UnitOfWork, rows: Sequence[Translation], status: TranslationStatus
+) -> None:
     texts_by_subscriber_id = defaultdict(list)
     text_by_message_id: dict[UUID, TranslatedText] = {}
     for row in rows:
-        text = _build_translated_text(row)
+        text = _build_translated_text(row, status)
         for subscriber_id in set(row.subscriber_ids):
             texts_by_subscriber_id[subscriber_id].append(text)
         text_by_message_id |= dict.fromkeys(row.message_ids, text)
@@ -44,12 +47,12 @@ async def emit_translation_events(uow: UnitOfWork, rows: Sequence[Translation]) 
             uow.emit_event(reader_id, event)
 
 
-def _build_translated_text(row: Translation) -> TranslatedText:
+def _build_translated_text(row: Translation, status: TranslationStatus) -> TranslatedText:
     return TranslatedText(
         original_text=row.source_text,
         source_language=row.source_language,
         source_hash=row.source_hash,
         target_language=row.target_language,
         translated_text=row.translated_text,
-        status=row.status,
+        status=status,
     )

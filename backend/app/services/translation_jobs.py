@@ -127,7 +127,7 @@ async def _complete_rows(
         row.status = TranslationStatus.DONE
         row.translated_text = replace_prose_segments(row.source_text, replacements)
     with uow.session.no_autoflush:
-        await emit_translation_events(uow, rows)
+        await emit_translation_events(uow, rows, TranslationStatus.DONE)
     for row in rows:
         row.retry_at, row.subscriber_ids, row.message_ids = None, [], []
 
@@ -144,4 +144,4 @@ async def _fail_rows(uow: UnitOfWork, rows: Sequence[Translation]) -> None:
         )
         has_attempt_left = row.attempt_count < MAX_ATTEMPT_COUNT
         row.retry_at = get_now() + timedelta(seconds=backoff_seconds) if has_attempt_left else None
-    await emit_translation_events(uow, newly_failed_rows)
+    await emit_translation_events(uow, newly_failed_rows, TranslationStatus.FAILED)

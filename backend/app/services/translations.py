@@ -19,6 +19,7 @@ from app.models.enums import TranslationStatus
 from app.schemas.events import TranslationReadyEvent
 from app.schemas.translation import TranslatedText
 from app.services.text_segments import extract_prose_segments
+from app.services.translation_events import emit_translation_events
 from app.task_names import TaskName
 from app.unit_of_work import UnitOfWork
 
@@ -47,6 +48,11 @@ _SELECT_CACHED = select(*_RESULT_COLUMNS).where(
     Translation.target_language == any_(bindparam("target_languages")),
     (Translation.status == TranslationStatus.DONE)
     | (bindparam("viewer_id") == any_(Translation.subscriber_ids)),
+)
+_DELETE_ROWS = (
+    delete(Translation)
+    .where(Translation.source_hash == any_(bindparam("source_hashes")))
+    .returning(Translation)
 )
 
 
@@ -147,13 +153,16 @@ async def erase_translations(uow: UnitOfWork, sources: Iterable[SourceText]) -> 
 
 
 async def _delete_rows(uow: UnitOfWork, sources: Iterable[SourceText]) -> list[SourceText]:
-    rows = await uow.session.execute(
-        delete(Translation)
-        .where(Translation.source_hash == any_(bindparam("source_hashes")))
-        .returning(Translation.translated_text, Translation.target_language),
-        {"source_hashes": [compute_source_hash(source) for source in sources]},
-    )
-    return [SourceText(text, language) for text, language in rows if text is not None]
+    """Delete the rows of `sources`, and return their translations."""
+    source_hashes = [compute_source_hash(source) for source in sources]
+    rows = (await uow.session.scalars(_DELETE_ROWS, {"source_hashes": source_hashes})).all()
+
+    # Equal texts share a row, so other members can be waiting for it. A failure offers a retry.
+    pending_rows = [row for row in rows if row.status is TranslationStatus.PENDING]
+    await emit_translation_events(uow, pending_rows, TranslationStatus.FAILED)
+    return [
+        SourceText(row.translated_text, row.target_language) for row in rows if row.translated_text
+    ]
 
 
 def _build_initial_text(source: SourceText, viewer: User) -> TranslatedText:

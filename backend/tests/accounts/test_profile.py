@@ -169,6 +169,18 @@ async def test_profile_is_translated_after_first_view(create_member, run_tasks):
     assert profile["distanceText"]["translatedText"] == "[ja] Hola"
 
 
+async def test_edit_leaves_no_reader_of_an_equal_text_waiting(create_member, run_tasks, get_events):
+    viewer = await create_member(language="ja")
+    author, editor = [await create_member(distance_text="Not sure yet") for _ in range(2)]
+    await viewer.get(f"/profiles/{author.id}")
+
+    await save_profile(editor)
+    await run_tasks()
+
+    [event] = await get_events(viewer, "translation:ready")
+    assert [text["status"] for text in event["translations"]] == ["failed"]
+
+
 @pytest.mark.parametrize("swipe_url", ["/likes", "/passes"])
 async def test_profile_is_swiped_only_for_the_member_who_swiped(create_member, swipe_url):
     sender, recipient = await create_member(), await create_member()

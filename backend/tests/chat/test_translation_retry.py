@@ -150,3 +150,12 @@ async def test_member_cannot_retry_report(yuki, report_id):
     response = await retry_translation(yuki, "report", report_id)
 
     assert response.status_code == 404
+
+
+async def test_moderator_cannot_retry_report_about_themselves(create_member, report_member):
+    reported = await create_member(role="moderator")
+    report_url = await report_member(reported)
+
+    response = await retry_translation(reported, "report", report_url.rpartition("/")[2])
+
+    assert response.status_code == 404
