@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from pydantic import AwareDatetime
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.models import Block, User
@@ -11,7 +10,7 @@ from app.models.enums import MatchState
 from app.schemas.base import Page
 from app.schemas.safety import BlockedMember
 from app.services.match_ending import end_pair_match
-from app.services.pagination import PageRequest, decode_cursor, split_page
+from app.services.pagination import PageRequest, fetch_page
 from app.services.pair_lock import lock_pair
 from app.services.visibility import CLOSED_STATUSES, get_other_user
 from app.unit_of_work import UnitOfWork
@@ -32,16 +31,10 @@ async def list_blocks(uow: UnitOfWork, blocker: User, page: PageRequest) -> Page
         select(Block.blocked_id.label("user_id"), User.name, Block.created_at)
         .join(User, User.id == Block.blocked_id)
         .where(Block.blocker_id == blocker.id, User.status.not_in(CLOSED_STATUSES))
-        .order_by(Block.created_at.desc(), Block.blocked_id.desc())
-        .limit(page.limit + 1)
     )
-    if page.cursor is not None:
-        last_key = decode_cursor(page.cursor, tuple[AwareDatetime, UUID])
-        query = query.where(tuple_(Block.created_at, Block.blocked_id) < last_key)
-
-    rows = (await uow.session.execute(query)).all()
-    items, next_cursor = split_page(rows, page.limit, lambda row: (row.created_at, row.user_id))
-    return Page[BlockedMember](items=items, next_cursor=next_cursor)
+    key_columns = (Block.created_at, Block.blocked_id)
+    rows, next_cursor = await fetch_page(uow, query, page, key_columns, descending=True)
+    return Page[BlockedMember](items=rows, next_cursor=next_cursor)
 
 
 async def delete_block(uow: UnitOfWork, blocker: User, blocked_id: UUID) -> None:

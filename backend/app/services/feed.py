@@ -53,7 +53,7 @@ _REGULAR_QUERY = (
 
 
 async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[PublicProfile]:
-    after_key = decode_cursor(page.cursor, FeedKey) if page.cursor else START_KEY
+    after_key = decode_cursor(uow.settings, page.cursor, FeedKey) if page.cursor else START_KEY
     parameters = await load_candidate_parameters(uow, viewer)
     parameters |= {**after_key._asdict(), "now": get_now()}
 
@@ -71,6 +71,7 @@ async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[Pub
         )
 
     users, next_cursor = split_page(
+        uow.settings,
         boosted_users + regular_users,
         page.limit,
         get_key=lambda user: (user in boosted_users, user.is_unlimited, user.rank_score, user.id),

@@ -12,7 +12,7 @@ from app.models.enums import LikeState, PhotoModeration, Tier
 from app.models.user import MIN_APPROVED_PHOTO_COUNT
 from app.schemas.swipe import BlurredLike, IncomingLike, LikesPage
 from app.services.allowances import get_effective_tier
-from app.services.pagination import CursorInteger, PageRequest, decode_cursor, split_page
+from app.services.pagination import PageRequest, decode_cursor, split_page
 from app.services.public_profiles import build_public_profiles, get_profile_source
 from app.services.scam_detection import contains_payment_details
 from app.services.translations import SourceText, request_translations
@@ -57,7 +57,7 @@ async def list_likes(uow: UnitOfWork, viewer: User, page: PageRequest) -> LikesP
     if page.cursor:
         query = _NEXT_PAGE_QUERY
         priority, created_at, like_id, total_count = decode_cursor(
-            page.cursor, tuple[bool, AwareDatetime, UUID, CursorInteger]
+            uow.settings, page.cursor, tuple[bool, AwareDatetime, UUID, int]
         )
         parameters |= {"priority": priority, "created_at": created_at, "id": like_id}
     else:
@@ -66,6 +66,7 @@ async def list_likes(uow: UnitOfWork, viewer: User, page: PageRequest) -> LikesP
 
     result = await uow.session.execute(query, parameters)
     rows, next_cursor = split_page(
+        uow.settings,
         result.all(),
         page.limit,
         get_key=lambda row: (row.Like.priority, row.Like.created_at, row.Like.id, total_count),

@@ -3,8 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, select
 
 from app.clock import get_now
 from app.models import Match, MatchParticipant, User
@@ -13,7 +12,7 @@ from app.schemas.base import Page
 from app.schemas.events import MatchEndedEvent
 from app.schemas.match import EndedMatch
 from app.services.conversations import get_conversation
-from app.services.pagination import PageRequest, decode_cursor, split_page
+from app.services.pagination import PageRequest, fetch_page
 from app.unit_of_work import UnitOfWork
 
 REPORTABLE_PERIOD = timedelta(days=30)
@@ -53,24 +52,16 @@ async def emit_matches_hidden(
 
 
 async def list_ended_matches(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[EndedMatch]:
-    statement = (
+    query = (
         select(Match.id, MatchParticipant.partner_id, Match.created_at, Match.ended_at)
         .join(MatchParticipant)
         .where(
             MatchParticipant.user_id == viewer.id, Match.ended_at > get_now() - REPORTABLE_PERIOD
         )
-        .order_by(Match.ended_at.desc(), Match.id.desc())
-        .limit(page.limit + 1)
     )
-    if page.cursor:
-        cursor = decode_cursor(page.cursor, tuple[AwareDatetime, UUID])
-        statement = statement.where(tuple_(Match.ended_at, Match.id) < cursor)
-
-    result = await uow.session.execute(statement)
-    rows, next_cursor = split_page(
-        result.all(), page.limit, get_key=lambda row: (row.ended_at, row.id)
-    )
-    return Page(items=[EndedMatch.model_validate(row) for row in rows], next_cursor=next_cursor)
+    key_columns = (Match.ended_at, Match.id)
+    rows, next_cursor = await fetch_page(uow, query, page, key_columns, descending=True)
+    return Page[EndedMatch](items=rows, next_cursor=next_cursor)
 
 
 async def _end_matches(

@@ -58,12 +58,14 @@ async def list_matches(uow: UnitOfWork, viewer: User, page: PageRequest) -> Matc
     parameters: dict[str, object] = {"viewer_id": viewer.id, "limit": page.limit + 1}
     if page.cursor:
         statement = _SELECT_NEXT_PAGE
-        last_activity_at, match_id = decode_cursor(page.cursor, tuple[AwareDatetime, UUID])
+        last_activity_at, match_id = decode_cursor(
+            uow.settings, page.cursor, tuple[AwareDatetime, UUID]
+        )
         parameters |= {"last_activity_at": last_activity_at, "match_id": match_id}
 
     result = await uow.session.execute(statement, parameters)
     rows, next_cursor = split_page(
-        result.all(), page.limit, get_key=lambda row: (row.last_activity_at, row.id)
+        uow.settings, result.all(), page.limit, get_key=lambda row: (row.last_activity_at, row.id)
     )
     if rows:
         total_unread_count = rows[0].total_unread_count

@@ -2,9 +2,6 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from app.services.pagination import encode_cursor
-from tests.support.strategies import KNOWN_ID
-
 
 async def test_validation_error_names_each_invalid_field(client):
     response = await client.post("/auth/phone/code", json={"language": "xx"})
@@ -33,13 +30,20 @@ async def test_malformed_json_is_named_as_the_body(client):
     assert (response.status_code, list(response.json()["fields"])) == (422, ["body"])
 
 
-@pytest.mark.parametrize(
-    "cursor", ["text", "é", encode_cursor(), encode_cursor("9999-12-31T23:59:59-23:59", KNOWN_ID)]
-)
+@pytest.mark.parametrize("cursor", ["text", "é", "W10"])
 async def test_malformed_cursor_is_named(create_member, cursor):
     member = await create_member()
 
     response = await member.get("/matches", params={"cursor": cursor})
+
+    assert (response.status_code, list(response.json()["fields"])) == (422, ["cursor"])
+
+
+async def test_cursor_with_the_sort_key_of_another_route_is_named(create_member):
+    member, *_ = [await create_member() for _ in range(3)]
+    feed_page = (await member.get("/feed", params={"limit": 1})).json()
+
+    response = await member.get("/matches", params={"cursor": feed_page["nextCursor"]})
 
     assert (response.status_code, list(response.json()["fields"])) == (422, ["cursor"])
 

@@ -1,3 +1,4 @@
+import base64
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
@@ -134,6 +135,27 @@ async def test_swipe_between_pages_skips_no_candidate(create_member):
     await send_pass(viewer, first)
 
     assert await get_user_ids(viewer, "/feed", cursor=first_page["nextCursor"]) == [second.id]
+
+
+async def test_cursor_does_not_reveal_last_activity(create_member):
+    viewer, last_active_at = await create_member(), get_time_ago(hours=1)
+    for _ in range(2):
+        await create_member(last_active_at=last_active_at)
+
+    cursor = (await get_json(viewer, "/feed", limit=1))["nextCursor"]
+
+    assert f"{last_active_at:%H:%M:%S}".encode() not in base64.urlsafe_b64decode(f"{cursor}==")
+
+
+async def test_cursor_length_does_not_reveal_tier_or_boost(create_member):
+    viewer = await create_member()
+    await create_member(tier="unlimited", boost_until=get_boost_end())
+    for _ in range(2):
+        await create_member()
+
+    pages = [await get_json(viewer, "/feed", limit=limit) for limit in (1, 2)]
+
+    assert len(pages[0]["nextCursor"]) == len(pages[1]["nextCursor"])
 
 
 async def test_malformed_cursor_is_refused(create_member):

@@ -12,8 +12,7 @@ from app.schemas.errors import ErrorCode
 from app.schemas.moderation import PendingPhoto, PhotoDecisionRequest
 from app.services.moderation.audit_log import record_action
 from app.services.moderation.members import build_moderated_member
-from app.services.moderation.queue_pages import fetch_queue_page
-from app.services.pagination import PageRequest
+from app.services.pagination import PageRequest, fetch_page
 from app.services.photo_listing import build_public_photo
 from app.services.photo_moderation import approve_photo, reject_photo
 from app.services.user_lock import lock_owned_row
@@ -27,7 +26,7 @@ async def list_pending_photos(uow: UnitOfWork, page: PageRequest) -> Page[Pendin
         .join(User, User.id == Photo.user_id)
         .where(Photo.moderation == PhotoModeration.PENDING, User.status.not_in(CLOSED_STATUSES))
     )
-    rows, next_cursor = await fetch_queue_page(uow, query, page, [Photo.created_at, Photo.id])
+    rows, next_cursor = await fetch_page(uow, query, page, [Photo.created_at, Photo.id])
     items = [
         PendingPhoto(
             **dict(build_public_photo(row.Photo.id)),

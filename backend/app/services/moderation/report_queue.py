@@ -15,8 +15,7 @@ from app.schemas.moderation import EvidenceMessage, ModeratedMember, ReportDetai
 from app.schemas.photo import PublicPhoto
 from app.schemas.translation import TranslatedText
 from app.services import storage
-from app.services.moderation.queue_pages import fetch_queue_page
-from app.services.pagination import CursorInteger, PageRequest
+from app.services.pagination import PageRequest, fetch_page
 from app.services.photo_listing import build_public_photo
 from app.services.report_evidence import Evidence, get_note_source, get_report_sources
 from app.services.scam_detection import contains_payment_details
@@ -39,12 +38,12 @@ async def list_reports(uow: UnitOfWork, moderator: User, page: PageRequest) -> P
         .join(User, User.id == Report.reported_id)
         .where(Report.state == ReportState.OPEN, Report.reported_id != moderator.id)
     )
-    rows, next_cursor = await fetch_queue_page(
+    rows, next_cursor = await fetch_page(
         uow,
         query,
         page,
         key_columns=[Report.queue_rank, Report.created_at, Report.id],
-        key_type=tuple[CursorInteger, AwareDatetime, UUID],
+        key_type=tuple[int, AwareDatetime, UUID],
     )
     items = [
         _build_summary(

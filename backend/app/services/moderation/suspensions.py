@@ -14,15 +14,14 @@ from app.schemas.events import AccountUpdatedEvent
 from app.schemas.moderation import Suspension
 from app.services.moderation.audit_log import record_action
 from app.services.moderation.members import build_moderated_member
-from app.services.moderation.queue_pages import fetch_queue_page
-from app.services.pagination import PageRequest
+from app.services.pagination import PageRequest, fetch_page
 from app.services.user_lock import lock_user
 from app.unit_of_work import UnitOfWork
 
 
 async def list_suspensions(uow: UnitOfWork, page: PageRequest) -> Page[Suspension]:
     query = select(User).where(User.status == UserStatus.SUSPENDED)
-    rows, next_cursor = await fetch_queue_page(uow, query, page, [User.status_changed_at, User.id])
+    rows, next_cursor = await fetch_page(uow, query, page, [User.status_changed_at, User.id])
     items = [
         Suspension(
             member=build_moderated_member(row.User),

@@ -13,8 +13,7 @@ from app.schemas.moderation import PendingVerification, VerificationDecisionRequ
 from app.services import storage
 from app.services.moderation.audit_log import record_action
 from app.services.moderation.members import build_moderated_member
-from app.services.moderation.queue_pages import fetch_queue_page
-from app.services.pagination import PageRequest
+from app.services.pagination import PageRequest, fetch_page
 from app.services.photo_listing import list_approved_photos
 from app.services.user_lock import lock_owned_row
 from app.services.verification import complete_attempt
@@ -29,7 +28,7 @@ async def list_pending_verifications(
         .join(User, User.id == VerificationAttempt.user_id)
         .where(VerificationAttempt.result == VerificationResult.PENDING)
     )
-    rows, next_cursor = await fetch_queue_page(
+    rows, next_cursor = await fetch_page(
         uow, query, page, [VerificationAttempt.created_at, VerificationAttempt.id]
     )
     photos_by_user_id = await list_approved_photos(uow, [row.User.id for row in rows])
