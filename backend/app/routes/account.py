@@ -1,10 +1,9 @@
 from http import HTTPStatus
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.routes.dependencies import CurrentSessionId, CurrentUser, Uow
+from app.routes.path_parameters import NoticeId
 from app.schemas.account import Account, AccountUpdateRequest
 from app.schemas.export import AccountExport
 from app.services import account_deletion, account_export, accounts
@@ -36,7 +35,5 @@ async def export_account(uow: Uow, user: CurrentUser) -> AccountExport:
 
 
 @router.delete("/me/notices/{noticeId}", status_code=HTTPStatus.NO_CONTENT)
-async def acknowledge_notice(
-    uow: Uow, user: CurrentUser, notice_id: Annotated[UUID, Path(alias="noticeId")]
-) -> None:
+async def acknowledge_notice(uow: Uow, user: CurrentUser, notice_id: NoticeId) -> None:
     await accounts.acknowledge_notice(uow, user, notice_id)

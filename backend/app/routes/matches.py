@@ -1,16 +1,14 @@
-from typing import Annotated
-from uuid import UUID
+from http import HTTPStatus
 
-from fastapi import APIRouter, Path, status
+from fastapi import APIRouter
 
 from app.routes.dependencies import CurrentUser, Paging, Uow
+from app.routes.path_parameters import MatchId
 from app.schemas.base import Page
 from app.schemas.match import EndedMatch, MatchesPage, MatchSummary
 from app.services import match_ending, matches
 
 router = APIRouter(tags=["matches"])
-
-MatchId = Annotated[UUID, Path(alias="matchId")]
 
 
 @router.get("/matches")
@@ -28,6 +26,6 @@ async def get_match(uow: Uow, user: CurrentUser, match_id: MatchId) -> MatchSumm
     return await matches.get_match_summary(uow, user, match_id)
 
 
-@router.delete("/matches/{matchId}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/matches/{matchId}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_match(uow: Uow, user: CurrentUser, match_id: MatchId) -> None:
     await match_ending.delete_match(uow, user, match_id)

@@ -1,12 +1,10 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.models.enums import PhotoSize
 from app.routes.dependencies import OptionalUser, Uow
+from app.routes.path_parameters import PhotoId
 from app.routes.responses import JpegResponse
-from app.services import photos
+from app.services import photo_access
 
 router = APIRouter(tags=["media"])
 
@@ -18,9 +16,9 @@ CACHE_HEADERS = {"Cache-Control": "private, max-age=86400, immutable"}
 async def get_photo_file(
     uow: Uow,
     viewer: OptionalUser,
-    photo_id: Annotated[UUID, Path(alias="photoId")],
+    photo_id: PhotoId,
     size: PhotoSize,
 ) -> JpegResponse:
     """A photo that is not approved requires its owner's or a moderator's token."""
-    content = await photos.read_photo_file(uow, viewer, photo_id, size)
+    content = await photo_access.read_photo_file(uow, viewer, photo_id, size)
     return JpegResponse(content, headers=CACHE_HEADERS)

@@ -2,12 +2,12 @@
 
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Path
 
 from app.models.enums import PhotoSize
 from app.routes.dependencies import Moderator, Paging, Uow
+from app.routes.path_parameters import AttemptId, PhotoId, ReportId, UserId
 from app.routes.responses import JpegResponse
 from app.schemas.base import Page
 from app.schemas.moderation import (
@@ -31,11 +31,7 @@ from app.services.verification import MAX_FRAME_COUNT
 
 router = APIRouter(prefix="/moderation", tags=["moderation"])
 
-AttemptId = Annotated[UUID, Path(alias="attemptId")]
 FrameIndex = Annotated[int, Path(alias="frameIndex", ge=0, lt=MAX_FRAME_COUNT)]
-PhotoId = Annotated[UUID, Path(alias="photoId")]
-ReportId = Annotated[UUID, Path(alias="reportId")]
-UserId = Annotated[UUID, Path(alias="userId")]
 
 NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 

@@ -1,10 +1,9 @@
 from http import HTTPStatus
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, UploadFile
+from fastapi import APIRouter, UploadFile
 
 from app.routes.dependencies import CurrentUser, Uow
+from app.routes.path_parameters import PhotoId
 from app.schemas.photo import OwnPhoto, PhotoOrderRequest
 from app.services import photos
 
@@ -22,7 +21,5 @@ async def reorder_photos(uow: Uow, user: CurrentUser, body: PhotoOrderRequest) -
 
 
 @router.delete("/photos/{photoId}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_photo(
-    uow: Uow, user: CurrentUser, photo_id: Annotated[UUID, Path(alias="photoId")]
-) -> None:
+async def delete_photo(uow: Uow, user: CurrentUser, photo_id: PhotoId) -> None:
     await photos.delete_photo(uow, user, photo_id)

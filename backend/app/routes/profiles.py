@@ -1,12 +1,10 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.routes.dependencies import CurrentUser, OnboardedUser, Uow
+from app.routes.path_parameters import UserId
 from app.schemas.account import Account
 from app.schemas.profile import ProfileDetail, ProfileRequest
-from app.services import profiles
+from app.services import profile_detail, profiles
 
 router = APIRouter(tags=["profiles"])
 
@@ -17,7 +15,5 @@ async def save_profile(uow: Uow, user: CurrentUser, body: ProfileRequest) -> Acc
 
 
 @router.get("/profiles/{userId}")
-async def get_profile(
-    uow: Uow, user: OnboardedUser, user_id: Annotated[UUID, Path(alias="userId")]
-) -> ProfileDetail:
-    return await profiles.get_profile_detail(uow, user, user_id)
+async def get_profile(uow: Uow, user: OnboardedUser, user_id: UserId) -> ProfileDetail:
+    return await profile_detail.get_profile_detail(uow, user, user_id)

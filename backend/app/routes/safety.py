@@ -1,10 +1,9 @@
 from http import HTTPStatus
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.routes.dependencies import OnboardedUser, Paging, Uow
+from app.routes.path_parameters import UserId
 from app.schemas.base import Page
 from app.schemas.safety import BlockedMember, BlockRequest, ReportRequest
 from app.services import blocks, reports
@@ -28,7 +27,5 @@ async def list_blocks(uow: Uow, user: OnboardedUser, page: Paging) -> Page[Block
 
 
 @router.delete("/blocks/{userId}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_block(
-    uow: Uow, user: OnboardedUser, user_id: Annotated[UUID, Path(alias="userId")]
-) -> None:
+async def delete_block(uow: Uow, user: OnboardedUser, user_id: UserId) -> None:
     await blocks.delete_block(uow, user, user_id)

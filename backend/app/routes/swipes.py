@@ -1,4 +1,6 @@
-from fastapi import APIRouter, status
+from http import HTTPStatus
+
+from fastapi import APIRouter
 
 from app.routes.dependencies import OnboardedUser, Paging, Uow
 from app.schemas.swipe import LikeRequest, LikeResult, LikesPage, PassRequest
@@ -13,7 +15,7 @@ async def create_like(uow: Uow, user: OnboardedUser, body: LikeRequest) -> LikeR
     return LikeResult(match=await swipes.create_like(uow, user, body))
 
 
-@router.post("/passes", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/passes", status_code=HTTPStatus.NO_CONTENT)
 async def create_pass(uow: Uow, user: OnboardedUser, body: PassRequest) -> None:
     await swipes.create_pass(uow, user, body.to_user_id)
 

@@ -11,26 +11,25 @@ from app.models.enums import Tier
 from app.schemas.account import Account, AccountUpdateRequest, NotificationSettings
 from app.schemas.profile import OwnProfile
 from app.services import allowances
-from app.services.ages import calculate_user_age
 from app.services.photo_listing import build_own_photo, list_user_photos
-from app.services.public_profiles import build_active_hours
+from app.services.public_profiles import build_active_hours, build_profile_base
 from app.unit_of_work import UnitOfWork
 
-_PREFERENCES_AND_ALLOWANCE_QUERY = (
+_SELECT_PREFERENCES_AND_ALLOWANCE = (
     select(Preferences, Allowance)
     .join(Allowance, Allowance.user_id == Preferences.user_id)
     .where(Preferences.user_id == bindparam("user_id"))
 )
-_NOTICES_QUERY = (
+_SELECT_NOTICES = (
     select(Notice).where(Notice.user_id == bindparam("user_id")).order_by(Notice.created_at)
 )
 
 
 async def build_account(uow: UnitOfWork, user: User) -> Account:
-    rows = await uow.session.execute(_PREFERENCES_AND_ALLOWANCE_QUERY, {"user_id": user.id})
+    rows = await uow.session.execute(_SELECT_PREFERENCES_AND_ALLOWANCE, {"user_id": user.id})
     preferences, allowance = rows.one()
     photos = await list_user_photos(uow, user.id)
-    notices = await uow.session.scalars(_NOTICES_QUERY, {"user_id": user.id})
+    notices = await uow.session.scalars(_SELECT_NOTICES, {"user_id": user.id})
     tier = allowances.get_effective_tier(user)
     return Account(
         id=user.id,
@@ -101,5 +100,11 @@ async def _assign_push_token(uow: UnitOfWork, session_id: UUID, push_token: str)
 
 
 def _build_own_profile(user: User) -> OwnProfile:
-    stored_fields = {name: getattr(user, name) for name in OwnProfile.model_fields if name != "age"}
-    return OwnProfile(age=calculate_user_age(user), **stored_fields)
+    return OwnProfile(
+        **dict(build_profile_base(user)),
+        birth_date=user.birth_date,
+        interested_in=user.interested_in,
+        distance_text=user.distance_text,
+        source_language=user.source_language,
+        verification_status=user.verification_status,
+    )

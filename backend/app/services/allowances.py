@@ -18,7 +18,7 @@ DAILY_LIKE_LIMITS = {Tier.FREE: 10, Tier.PLUS: 50, Tier.UNLIMITED: None}
 # Less than the 23-hour day on which daylight saving starts.
 MIN_DAY_LENGTH = timedelta(hours=22)
 
-_LOCK_QUERY = (
+_LOCK_ALLOWANCE = (
     select(User, Allowance)
     .join(Allowance)
     .where(User.id == bindparam("user_id"))
@@ -49,7 +49,7 @@ def build_allowance_summary(user: User, allowance: Allowance) -> AllowanceSummar
 
 async def lock_allowance(uow: UnitOfWork, user: User) -> Allowance:
     """Lock the member's user and allowance rows, and reload `user` with its committed tier."""
-    result = await uow.session.execute(_LOCK_QUERY, {"user_id": user.id})
+    result = await uow.session.execute(_LOCK_ALLOWANCE, {"user_id": user.id})
     _, allowance = result.one()
     return allowance
 

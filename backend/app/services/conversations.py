@@ -3,15 +3,13 @@
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Uuid, bindparam, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, select
 
 from app.errors import NotFoundError
 from app.models import Match, MatchParticipant, User
 from app.models.enums import MatchState
-from app.services.visibility import build_visibility_filter, select_hidden_user_ids
+from app.services.visibility import VIEWER_ID, build_visibility_filter, select_hidden_user_ids
 from app.unit_of_work import UnitOfWork
-
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 
 class Conversation(NamedTuple):

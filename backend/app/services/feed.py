@@ -39,7 +39,7 @@ _IS_AFTER_KEY = tuple_(*RANK_COLUMNS) < tuple_(
     *(bindparam(column.key, type_=column.type) for column in RANK_COLUMNS)
 )
 
-_BOOSTED_QUERY = (
+_SELECT_BOOSTED_USERS = (
     select(User)
     .where(_IS_BOOSTED, IS_CANDIDATE, _IS_AFTER_KEY)
     .order_by(*RANK_ORDER)
@@ -47,7 +47,7 @@ _BOOSTED_QUERY = (
 )
 
 _REGULAR_PAGE = select_best_candidates(_IS_AFTER_KEY & _IS_BOOSTED.is_not(True)).subquery()
-_REGULAR_QUERY = (
+_SELECT_REGULAR_USERS = (
     select(User).join(_REGULAR_PAGE, _REGULAR_PAGE.c.id == User.id).order_by(*RANK_ORDER)
 )
 
@@ -61,13 +61,14 @@ async def get_feed(uow: UnitOfWork, viewer: User, page: PageRequest) -> Page[Pub
     regular_users: list[User] = []
     if after_key.is_boosted:
         boosted_users += await uow.session.scalars(
-            _BOOSTED_QUERY, {**parameters, "limit": page.limit + 1}
+            _SELECT_BOOSTED_USERS, {**parameters, "limit": page.limit + 1}
         )
         # The regular profiles follow the last boosted one, from their own start.
         parameters |= START_KEY._asdict()
     if missing_count := page.limit + 1 - len(boosted_users):
         regular_users += await uow.session.scalars(
-            _REGULAR_QUERY, {**parameters, "limit": missing_count, "segment_limit": missing_count}
+            _SELECT_REGULAR_USERS,
+            {**parameters, "limit": missing_count, "segment_limit": missing_count},
         )
 
     users, next_cursor = split_page(

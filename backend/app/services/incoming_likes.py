@@ -16,7 +16,7 @@ from app.services.pagination import PageRequest, decode_cursor, split_page
 from app.services.public_profiles import build_public_profiles, get_profile_source
 from app.services.scam_detection import contains_payment_details
 from app.services.translations import SourceText, request_translations
-from app.services.visibility import build_visibility_filter
+from app.services.visibility import VIEWER_ID, build_visibility_filter
 from app.unit_of_work import UnitOfWork
 
 
@@ -24,9 +24,9 @@ def _select_listed_likes(*columns: Any) -> Select[*tuple[Any, ...]]:
     return (
         select(*columns)
         .join_from(Like, User, User.id == Like.from_user_id)
-        .where(Like.to_user_id == bindparam("viewer_id"), Like.state == LikeState.PENDING)
+        .where(Like.to_user_id == VIEWER_ID, Like.state == LikeState.PENDING)
         .where(User.approved_photo_count >= MIN_APPROVED_PHOTO_COUNT)
-        .where(build_visibility_filter(bindparam("viewer_id")))
+        .where(build_visibility_filter(VIEWER_ID))
     )
 
 
@@ -38,31 +38,31 @@ _SENDER_PREVIEW = (
     .limit(1)
     .label("preview")
 )
-_FIRST_PAGE_QUERY = (
+_SELECT_FIRST_PAGE = (
     _select_listed_likes(Like, User, _SENDER_PREVIEW)
     .order_by(*(column.desc() for column in _ORDER_COLUMNS))
     .limit(bindparam("limit"))
 )
-_NEXT_PAGE_QUERY = _FIRST_PAGE_QUERY.where(
+_SELECT_NEXT_PAGE = _SELECT_FIRST_PAGE.where(
     tuple_(*_ORDER_COLUMNS)
     < tuple_(*(bindparam(column.key, type_=column.type) for column in _ORDER_COLUMNS))
 )
-_COUNT_QUERY = _select_listed_likes(func.count())
-_LISTED_LIKE_QUERY = _select_listed_likes(Like.id).where(Like.id == bindparam("like_id"))
+_SELECT_TOTAL_COUNT = _select_listed_likes(func.count())
+_SELECT_LISTED_LIKE = _select_listed_likes(Like.id).where(Like.id == bindparam("like_id"))
 
 
 async def list_likes(uow: UnitOfWork, viewer: User, page: PageRequest) -> LikesPage:
     """Counting checks every sender, so later pages take `total_count` from the cursor."""
     parameters: dict[str, object] = {"viewer_id": viewer.id, "limit": page.limit + 1}
     if page.cursor:
-        query = _NEXT_PAGE_QUERY
+        query = _SELECT_NEXT_PAGE
         priority, created_at, like_id, total_count = decode_cursor(
             uow.settings, page.cursor, tuple[bool, AwareDatetime, UUID, int]
         )
         parameters |= {"priority": priority, "created_at": created_at, "id": like_id}
     else:
-        query = _FIRST_PAGE_QUERY
-        total_count = (await uow.session.scalars(_COUNT_QUERY, parameters)).one()
+        query = _SELECT_FIRST_PAGE
+        total_count = (await uow.session.scalars(_SELECT_TOTAL_COUNT, parameters)).one()
 
     result = await uow.session.execute(query, parameters)
     rows, next_cursor = split_page(
@@ -82,7 +82,7 @@ async def list_likes(uow: UnitOfWork, viewer: User, page: PageRequest) -> LikesP
 async def is_like_listed(uow: UnitOfWork, like: Like) -> bool:
     """Return whether `like` appears on the Likes page of its recipient."""
     parameters = {"viewer_id": like.to_user_id, "like_id": like.id}
-    return await uow.session.scalar(_LISTED_LIKE_QUERY, parameters) is not None
+    return await uow.session.scalar(_SELECT_LISTED_LIKE, parameters) is not None
 
 
 async def _build_incoming_likes(

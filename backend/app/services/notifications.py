@@ -1,6 +1,5 @@
 """Push notifications. They contain no message text, so a locked screen shows nothing private."""
 
-import asyncio
 import logging
 from enum import StrEnum, auto
 from uuid import UUID
@@ -11,9 +10,10 @@ from app.adapters import AdapterError, PushNotification
 from app.clock import get_now
 from app.localization import get_text
 from app.models import AuthSession, Match, User
-from app.services.conversations import VIEWER_ID, select_conversations
+from app.services.adapter_calls import call_adapter
+from app.services.conversations import select_conversations
 from app.services.local_time import is_within_active_hours
-from app.services.visibility import build_visibility_filter
+from app.services.visibility import VIEWER_ID, build_visibility_filter
 from app.task_names import TaskName
 from app.unit_of_work import UnitOfWork
 
@@ -35,10 +35,6 @@ _SELECT_SENDER_NAME = select(User.name).where(
 _SELECT_PARTNER_NAME = select_conversations(User.name).where(
     Match.id == bindparam("conversation_id")
 )
-
-
-def enqueue_like_notification(uow: UnitOfWork, sender: User, recipient: User) -> None:
-    enqueue_notification(uow, NotificationKind.LIKE, recipient.id, sender.id, None)
 
 
 def enqueue_notification(
@@ -87,10 +83,9 @@ async def send_notification(
     await uow.commit()
     for push_token in push_tokens:
         try:
-            async with asyncio.timeout(uow.settings.adapter_timeout_seconds):
-                await push_sender.send_notification(push_token, notification)
-        except (AdapterError, TimeoutError) as error:
-            logger.warning("The %s notification to user %s failed: %r", kind, recipient_id, error)
+            await call_adapter(uow, push_sender.send_notification(push_token, notification))
+        except AdapterError as error:
+            logger.warning("The %s notification to user %s failed: %s", kind, recipient_id, error)
 
 
 def _is_kind_enabled(recipient: User, kind: NotificationKind) -> bool:

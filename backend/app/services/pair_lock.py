@@ -4,7 +4,7 @@ from sqlalchemy import BigInteger, bindparam, func, select
 
 from app.unit_of_work import UnitOfWork
 
-_LOCK_QUERY = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
+_LOCK_PAIR = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
 
 
 async def lock_pair(uow: UnitOfWork, first_id: UUID, second_id: UUID) -> None:
@@ -14,4 +14,4 @@ async def lock_pair(uow: UnitOfWork, first_id: UUID, second_id: UUID) -> None:
     any row lock. The order of the ids does not matter.
     """
     key = (first_id.int ^ second_id.int) % 2**63
-    await uow.session.execute(_LOCK_QUERY, {"key": key})
+    await uow.session.execute(_LOCK_PAIR, {"key": key})

@@ -11,10 +11,10 @@ from app.models.enums import PhotoModeration, PhotoSize
 from app.schemas.photo import OwnPhoto, PublicPhoto
 from app.unit_of_work import UnitOfWork
 
-_USER_PHOTOS_QUERY = (
+_SELECT_USER_PHOTOS = (
     select(Photo).where(Photo.user_id == bindparam("user_id")).order_by(Photo.order)
 )
-_APPROVED_PHOTOS_QUERY = (
+_SELECT_APPROVED_PHOTOS = (
     select(Photo.user_id, Photo.id)
     .where(Photo.user_id == any_(bindparam("user_ids")))
     .where(Photo.moderation == PhotoModeration.APPROVED)
@@ -24,14 +24,14 @@ _APPROVED_PHOTOS_QUERY = (
 
 async def list_user_photos(uow: UnitOfWork, user_id: UUID) -> list[Photo]:
     """List one member's photos in every moderation state."""
-    return list(await uow.session.scalars(_USER_PHOTOS_QUERY, {"user_id": user_id}))
+    return list(await uow.session.scalars(_SELECT_USER_PHOTOS, {"user_id": user_id}))
 
 
 async def list_approved_photos(
     uow: UnitOfWork, user_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[PublicPhoto]]:
     photos_by_user_id = defaultdict(list)
-    rows = await uow.session.execute(_APPROVED_PHOTOS_QUERY, {"user_ids": user_ids})
+    rows = await uow.session.execute(_SELECT_APPROVED_PHOTOS, {"user_ids": user_ids})
     for user_id, photo_id in rows:
         photos_by_user_id[user_id].append(build_public_photo(photo_id))
     return photos_by_user_id

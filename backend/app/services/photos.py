@@ -1,10 +1,8 @@
-"""A member's changes to their own photos, and access to the photo files."""
+"""A member's changes to their own photos."""
 
 from collections.abc import Sequence
 from typing import BinaryIO
 from uuid import UUID, uuid4
-
-from sqlalchemy import bindparam, select
 
 from app.clock import get_now
 from app.errors import InvalidFieldError, NotFoundError
@@ -20,14 +18,7 @@ from app.services.photo_moderation import run_photo_checker
 from app.services.rate_limits import enforce_rate_limit
 from app.services.user_lock import lock_user
 from app.services.verification import reset_verification
-from app.services.visibility import CLOSED_STATUSES
 from app.unit_of_work import UnitOfWork
-
-_PHOTO_ACCESS_QUERY = (
-    select(Photo.user_id, Photo.moderation)
-    .join(User, User.id == Photo.user_id)
-    .where(Photo.id == bindparam("photo_id"), User.status.not_in(CLOSED_STATUSES))
-)
 
 
 async def upload_photo(uow: UnitOfWork, user: User, file: BinaryIO, file_name: str) -> OwnPhoto:
@@ -86,22 +77,6 @@ async def reorder_photos(uow: UnitOfWork, user: User, photo_ids: Sequence[UUID])
 
     for index, photo_id in enumerate(photo_ids):
         photos_by_id[photo_id].order = index
-
-
-async def read_photo_file(
-    uow: UnitOfWork, viewer: User | None, photo_id: UUID, size: PhotoSize
-) -> bytes:
-    """Return the file. The random id is the only credential that an approved photo requires."""
-    photo = (await uow.session.execute(_PHOTO_ACCESS_QUERY, {"photo_id": photo_id})).first()
-    if photo is None or not _can_view_photo(viewer, photo.user_id, photo.moderation):
-        raise NotFoundError(f"Photo {photo_id} was not found")
-    return await storage.read_file(uow, storage.build_photo_key(photo_id, size))
-
-
-def _can_view_photo(viewer: User | None, owner_id: UUID, moderation: PhotoModeration) -> bool:
-    if moderation is PhotoModeration.APPROVED:
-        return True
-    return viewer is not None and (viewer.id == owner_id or viewer.can_moderate)
 
 
 async def _append_photo(uow: UnitOfWork, photo: Photo) -> None:

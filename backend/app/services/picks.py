@@ -35,8 +35,8 @@ _POOL = (
     .limit(POOL_SIZE)
     .subquery()
 )
-_POOL_QUERY = select(User).join(_POOL, _POOL.c.id == User.id).order_by(User.rank_score.desc())
-_UNUSED_PICKS_QUERY = select(User).where(User.id == any_(bindparam("profile_ids")), IS_AVAILABLE)
+_SELECT_POOL = select(User).join(_POOL, _POOL.c.id == User.id).order_by(User.rank_score.desc())
+_SELECT_UNUSED_PICKS = select(User).where(User.id == any_(bindparam("profile_ids")), IS_AVAILABLE)
 
 
 async def get_picks(uow: UnitOfWork, viewer: User) -> PicksPage:
@@ -46,7 +46,7 @@ async def get_picks(uow: UnitOfWork, viewer: User) -> PicksPage:
         picks = await _refresh_picks(uow, viewer, now)
 
     unused_users = await uow.session.scalars(
-        _UNUSED_PICKS_QUERY, {"viewer_id": viewer.id, "profile_ids": picks.profile_ids}
+        _SELECT_UNUSED_PICKS, {"viewer_id": viewer.id, "profile_ids": picks.profile_ids}
     )
     users = sorted(unused_users, key=lambda user: picks.profile_ids.index(user.id))
     profiles = await build_public_profiles(uow, viewer, users)
@@ -88,7 +88,7 @@ async def _choose_profile_ids(uow: UnitOfWork, viewer: User, now: datetime) -> l
     # One segment must be able to supply every pick, because the others can be empty.
     segment_limit = max(PICK_COUNT, POOL_SIZE // segment_count)
     pool = await uow.session.scalars(
-        _POOL_QUERY, {**parameters, "limit": POOL_SIZE, "segment_limit": segment_limit}
+        _SELECT_POOL, {**parameters, "limit": POOL_SIZE, "segment_limit": segment_limit}
     )
     best_users = heapq.nlargest(
         PICK_COUNT, pool, key=lambda user: calculate_compatibility(viewer, user, now)

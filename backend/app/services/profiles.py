@@ -1,35 +1,23 @@
-"""Saving one's own profile and viewing another member's."""
+"""Saves a member's own profile."""
 
-from uuid import UUID
-
-from sqlalchemy import bindparam, exists, select, update
+from sqlalchemy import update
 
 from app.clock import get_now
 from app.errors import InvalidFieldError
-from app.models import Like, Pass, Preferences, User
+from app.models import Preferences, User
 from app.models.preferences import MIN_AGE
 from app.schemas.account import Account
 from app.schemas.errors import ErrorCode
-from app.schemas.profile import ProfileDetail, ProfileRequest
+from app.schemas.profile import ProfileRequest
 from app.services.accounts import build_account
 from app.services.ages import calculate_age
 from app.services.allowances import change_time_zone
 from app.services.local_time import get_local_date
-from app.services.public_profiles import build_public_profiles, get_profile_source
+from app.services.public_profiles import get_profile_source
 from app.services.translations import erase_translations
-from app.services.visibility import get_visible_user
 from app.unit_of_work import UnitOfWork
 
 MAX_PLAUSIBLE_AGE = 120
-
-_SWIPED_QUERY = select(
-    exists().where(
-        Like.from_user_id == bindparam("viewer_id"), Like.to_user_id == bindparam("user_id")
-    )
-    | exists().where(
-        Pass.from_user_id == bindparam("viewer_id"), Pass.to_user_id == bindparam("user_id")
-    )
-)
 
 
 async def save_profile(uow: UnitOfWork, user: User, request: ProfileRequest) -> Account:
@@ -50,13 +38,6 @@ async def save_profile(uow: UnitOfWork, user: User, request: ProfileRequest) -> 
     for name, value in request.model_dump(by_alias=False, exclude={"time_zone"}).items():
         setattr(user, name, value)
     return await build_account(uow, user)
-
-
-async def get_profile_detail(uow: UnitOfWork, viewer: User, user_id: UUID) -> ProfileDetail:
-    user = await get_visible_user(uow, viewer.id, user_id)
-    (profile,) = await build_public_profiles(uow, viewer, [user])
-    swiped = await uow.session.scalar(_SWIPED_QUERY, {"viewer_id": viewer.id, "user_id": user_id})
-    return ProfileDetail(**dict(profile), swiped=swiped)
 
 
 def _validate_birth_date(request: ProfileRequest) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 
 from app.models import User
 from app.schemas.photo import PublicPhoto
-from app.schemas.profile import ActiveHours, PublicProfile
+from app.schemas.profile import ActiveHours, ProfileBase, PublicProfile
 from app.schemas.translation import TranslatedText
 from app.services.ages import calculate_user_age
 from app.services.photo_listing import list_approved_photos
@@ -43,11 +43,8 @@ def build_active_hours(user: User) -> ActiveHours:
     return ActiveHours(start_minute=user.active_start_minute, end_minute=user.active_end_minute)
 
 
-def _build_public_profile(
-    user: User, photos: list[PublicPhoto], distance_text: TranslatedText
-) -> PublicProfile:
-    return PublicProfile(
-        user_id=user.id,
+def build_profile_base(user: User) -> ProfileBase:
+    return ProfileBase(
         name=user.name,
         age=calculate_user_age(user),
         gender=user.gender,
@@ -58,6 +55,15 @@ def _build_public_profile(
         looking_for=user.looking_for,
         distance_approach=user.distance_approach,
         verified=user.verified,
+    )
+
+
+def _build_public_profile(
+    user: User, photos: list[PublicPhoto], distance_text: TranslatedText
+) -> PublicProfile:
+    return PublicProfile(
+        **dict(build_profile_base(user)),
+        user_id=user.id,
         photos=photos,
         distance_text=distance_text,
         active_hours=build_active_hours(user),

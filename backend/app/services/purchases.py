@@ -22,7 +22,7 @@ BOOST_PACK_SIZES = {ProductId.BOOSTS_1: 1, ProductId.BOOSTS_5: 5}
 PRIORITY_LIKE_PACK_SIZES = {ProductId.PRIORITY_LIKES_5: 5, ProductId.PRIORITY_LIKES_15: 15}
 
 _INSERT_PURCHASE = insert(Purchase).on_conflict_do_nothing().returning(Purchase.id)
-_PURCHASE_QUERY = select(Purchase).where(
+_SELECT_PURCHASE = select(Purchase).where(
     Purchase.store_transaction_id == bindparam("store_transaction_id")
 )
 
@@ -83,7 +83,7 @@ async def _claim_transaction(
         return True
 
     result = await uow.session.scalars(
-        _PURCHASE_QUERY, {"store_transaction_id": store_transaction_id}
+        _SELECT_PURCHASE, {"store_transaction_id": store_transaction_id}
     )
     purchase = result.one()
     if purchase.user_id != user.id or purchase.product_id != transaction.product_id:

@@ -52,7 +52,7 @@ def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def encode_token(settings: Settings, user_id: UUID, session_id: UUID, expires_at: datetime) -> str:
+def _encode_token(settings: Settings, user_id: UUID, session_id: UUID, expires_at: datetime) -> str:
     claims = {"sub": str(user_id), "sid": str(session_id), "iat": get_now(), "exp": expires_at}
     return jwt.encode(claims, _load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
 
@@ -76,7 +76,7 @@ async def create_session(uow: UnitOfWork, user_id: UUID) -> str:
     """Start a session for one device and return its token."""
     session = AuthSession(id=uuid4(), user_id=user_id, expires_at=get_now() + SESSION_LIFETIME)
     uow.session.add(session)
-    return encode_token(uow.settings, user_id, session.id, session.expires_at)
+    return _encode_token(uow.settings, user_id, session.id, session.expires_at)
 
 
 async def authenticate_token(uow: UnitOfWork, token: str) -> Authentication:
@@ -120,7 +120,7 @@ async def refresh_session(uow: UnitOfWork, authentication: Authentication) -> st
     await uow.session.execute(
         update(AuthSession).where(AuthSession.id == session_id).values(expires_at=expires_at)
     )
-    return encode_token(uow.settings, authentication.user.id, session_id, expires_at)
+    return _encode_token(uow.settings, authentication.user.id, session_id, expires_at)
 
 
 async def revoke_session(uow: UnitOfWork, session_id: UUID) -> None:

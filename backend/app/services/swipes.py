@@ -15,7 +15,7 @@ from app.services.allowances import lock_allowance, spend_daily_like, spend_prio
 from app.services.incoming_likes import is_like_listed
 from app.services.match_creation import create_match
 from app.services.matches import find_match_summary
-from app.services.notifications import enqueue_like_notification
+from app.services.notifications import NotificationKind, enqueue_notification
 from app.services.pair_lock import lock_pair
 from app.services.visibility import get_visible_user, require_active
 from app.unit_of_work import UnitOfWork
@@ -26,8 +26,8 @@ _IS_OUTGOING = (Like.from_user_id == bindparam("sender_id")) & (
 _IS_INCOMING = (Like.from_user_id == bindparam("recipient_id")) & (
     Like.to_user_id == bindparam("sender_id")
 )
-_PAIR_LIKES_QUERY = select(Like).where(_IS_OUTGOING | _IS_INCOMING)
-_INCOMING_PASS_QUERY = select(Pass).where(
+_SELECT_PAIR_LIKES = select(Like).where(_IS_OUTGOING | _IS_INCOMING)
+_SELECT_INCOMING_PASS = select(Pass).where(
     Pass.from_user_id == bindparam("recipient_id"), Pass.to_user_id == bindparam("sender_id")
 )
 _INSERT_PASS = insert(Pass).on_conflict_do_nothing()
@@ -44,12 +44,13 @@ async def create_like(uow: UnitOfWork, sender: User, request: LikeRequest) -> Ma
     require_active(sender)
     recipient = await _lock_recipient(uow, sender, request.to_user_id)
     pair_likes = await uow.session.scalars(
-        _PAIR_LIKES_QUERY, {"sender_id": sender.id, "recipient_id": recipient.id}
+        _SELECT_PAIR_LIKES, {"sender_id": sender.id, "recipient_id": recipient.id}
     )
     likes_by_sender_id = {like.from_user_id: like for like in pair_likes}
     incoming_like = likes_by_sender_id.get(recipient.id)
 
     if earlier_like := likes_by_sender_id.get(sender.id):
+        # A repeated like returns its first result, which had a match only if it came second.
         completed_match = incoming_like and incoming_like.created_at <= earlier_like.created_at
         return await find_match_summary(uow, sender, recipient.id) if completed_match else None
 
@@ -98,10 +99,10 @@ async def _charge_like(uow: UnitOfWork, sender: User, request: LikeRequest) -> L
 async def _deliver_like(uow: UnitOfWork, like: Like, sender: User, recipient: User) -> None:
     """Save an unreciprocated like, and announce it only if the recipient can see it."""
     pair = {"sender_id": sender.id, "recipient_id": recipient.id}
-    if await uow.session.scalar(_INCOMING_PASS_QUERY, pair):
+    if await uow.session.scalar(_SELECT_INCOMING_PASS, pair):
         like.state = LikeState.PASSED
     uow.session.add(like)
     await uow.session.flush()
     if await is_like_listed(uow, like):
         uow.emit_event(recipient.id, LikeNewEvent(priority=like.priority))
-        enqueue_like_notification(uow, sender, recipient)
+        enqueue_notification(uow, NotificationKind.LIKE, recipient.id, sender.id, None)

@@ -17,6 +17,7 @@ from app.adapters import AdapterError
 from app.clock import get_now
 from app.models import Translation
 from app.models.enums import TranslationStatus
+from app.services.adapter_calls import call_adapter
 from app.services.text_segments import extract_prose_segments, replace_prose_segments
 from app.services.translation_events import emit_translation_events
 from app.task_names import TaskName
@@ -94,12 +95,12 @@ async def _call_translator(
     """Return `batch` with the translation of each prose segment, or with None after a failure."""
     languages = (batch[0].source_language, batch[0].target_language)
     segments = [segment for row in batch for segment in extract_prose_segments(row.source_text)]
+    translator = uow.adapters.translator
     try:
-        async with asyncio.timeout(uow.settings.adapter_timeout_seconds):
-            results = await uow.adapters.translator.translate_texts(segments, *languages)
-    except (AdapterError, TimeoutError) as error:
+        results = await call_adapter(uow, translator.translate_texts(segments, *languages))
+    except AdapterError as error:
         logger.warning(
-            "Translation of %d texts from %s to %s failed: %r", len(batch), *languages, error
+            "Translation of %d texts from %s to %s failed: %s", len(batch), *languages, error
         )
         return batch, None
     return batch, dict(zip(segments, results, strict=True))

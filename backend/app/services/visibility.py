@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, SQLColumnExpression, and_, bindparam, select, union_all
-from sqlalchemy.orm.util import AliasedClass
+from sqlalchemy import CompoundSelect, SQLColumnExpression, Uuid, and_, bindparam, select, union_all
 from sqlalchemy.sql import ColumnElement
 
 from app.errors import ForbiddenError, InvalidFieldError, NotFoundError
@@ -14,6 +13,8 @@ from app.unit_of_work import UnitOfWork
 
 # Unlike a suspension, these statuses are permanent and prevent signing in to the account.
 CLOSED_STATUSES = (UserStatus.BANNED, UserStatus.DELETED)
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
 
 ViewerId = UUID | SQLColumnExpression[UUID]
 
@@ -27,30 +28,28 @@ def select_hidden_user_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
     )
 
 
-def build_visibility_filter(
-    viewer_id: ViewerId, user: type[User] | AliasedClass[User] = User
-) -> ColumnElement[bool]:
-    """Build the condition that `user` is another member whom the viewer may see.
+def build_visibility_filter(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """Build the condition that `User` is another member whom the viewer may see.
 
     A paused member is visible: pausing affects only `User.is_discoverable`.
     """
     return and_(
-        user.status == UserStatus.ACTIVE,
-        user.birth_date.is_not(None),
-        user.id != viewer_id,
-        user.id.not_in(select_hidden_user_ids(viewer_id)),
+        User.status == UserStatus.ACTIVE,
+        User.birth_date.is_not(None),
+        User.id != viewer_id,
+        User.id.not_in(select_hidden_user_ids(viewer_id)),
     )
 
 
-_VISIBLE_USER_QUERY = select(User).where(
-    User.id == bindparam("user_id"), build_visibility_filter(bindparam("viewer_id"))
+_SELECT_VISIBLE_USER = select(User).where(
+    User.id == bindparam("user_id"), build_visibility_filter(VIEWER_ID)
 )
 
 
 async def get_visible_user(uow: UnitOfWork, viewer_id: UUID, user_id: UUID) -> User:
     """Return the user, or raise the same 404 for a hidden user as for an unknown one."""
     user = await uow.session.scalar(
-        _VISIBLE_USER_QUERY, {"viewer_id": viewer_id, "user_id": user_id}
+        _SELECT_VISIBLE_USER, {"viewer_id": viewer_id, "user_id": user_id}
     )
     if user is None:
         raise NotFoundError(f"User {user_id} was not found")

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from app.services.account_deletion import enqueue_due_erasures, erase_account, purge_tombstones
+from app.services.account_erasure import enqueue_due_erasures, erase_account, purge_tombstones
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

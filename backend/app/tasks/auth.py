@@ -6,6 +6,10 @@ from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 
 TASKS = [
-    TaskDefinition(TaskName.DELETE_EXPIRED_CODES, delete_expired_codes, timedelta(minutes=5)),
-    TaskDefinition(TaskName.DELETE_EXPIRED_SESSIONS, delete_expired_sessions, timedelta(hours=1)),
+    TaskDefinition(
+        TaskName.DELETE_EXPIRED_CODES, delete_expired_codes, interval=timedelta(minutes=5)
+    ),
+    TaskDefinition(
+        TaskName.DELETE_EXPIRED_SESSIONS, delete_expired_sessions, interval=timedelta(hours=1)
+    ),
 ]

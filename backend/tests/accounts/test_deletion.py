@@ -15,18 +15,18 @@ from tests.support.requests import get_json, list_items
 
 @pytest.fixture
 def run_deletion_tasks(run_task, run_tasks, time_machine):
-    async def run(after=timedelta(hours=23)):
+    async def run_deletion_tasks(after=timedelta(hours=23)):
         time_machine.move_to(get_now() + after)
         await run_task(TaskName.ENQUEUE_DUE_ERASURES)
         await run_tasks()
         await run_task(TaskName.PURGE_TOMBSTONES)
 
-    return run
+    return run_deletion_tasks
 
 
 @pytest.fixture
 def find_tables_containing(begin_uow):
-    async def find(text):
+    async def find_tables_containing(text):
         async with begin_uow() as uow:
             return {
                 table.name
@@ -35,7 +35,7 @@ def find_tables_containing(begin_uow):
                 if text in str(tuple(row))
             }
 
-    return find
+    return find_tables_containing
 
 
 async def test_deletion_revokes_token_of_second_device(create_member, client, begin_uow):

@@ -7,11 +7,11 @@ from app.adapters.libre_translator import LibreTranslator
 
 @pytest.fixture
 def translate_texts(create_production_settings):
-    async def translate(**overrides):
+    async def translate_texts(**overrides):
         translator = LibreTranslator(create_production_settings(**overrides))
         return await translator.translate_texts(["Hola", "¿Qué tal?"], "es", "ja")
 
-    return translate
+    return translate_texts
 
 
 async def test_translations_are_returned_in_order(translate_texts):

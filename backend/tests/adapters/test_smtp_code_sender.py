@@ -6,11 +6,11 @@ from app.adapters.smtp_code_sender import SmtpCodeSender
 
 @pytest.fixture
 def send_code(create_production_settings):
-    async def send(text="123456", **overrides):
+    async def send_code(text="123456", **overrides):
         sender = SmtpCodeSender(create_production_settings(**overrides))
         await sender.send_code("+819012345678", "123456", text)
 
-    return send
+    return send_code
 
 
 async def test_mail_is_addressed_to_the_number_at_the_gateway(send_code, smtp_gateway):

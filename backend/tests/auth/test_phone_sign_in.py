@@ -22,19 +22,19 @@ def alter_code(code):
 
 @pytest.fixture
 def request_code(client, runtime):
-    async def request(phone=PHONE):
+    async def request_code(phone=PHONE):
         (await client.post("/auth/phone/code", json={"phone": phone})).raise_for_status()
         return await get_sent_code(runtime.redis)
 
-    return request
+    return request_code
 
 
 @pytest.fixture
 def verify_code(client):
-    async def verify(code, phone=PHONE):
+    async def verify_code(code, phone=PHONE):
         return await client.post("/auth/phone/verify", json={"phone": phone, "code": code})
 
-    return verify
+    return verify_code
 
 
 @pytest.fixture
@@ -50,8 +50,14 @@ async def test_first_sign_in_creates_an_account_without_a_profile(sign_in):
     account = await sign_in(PHONE)
 
     assert (account["phone"], account["profile"]) == (PHONE, None)
-    assert len(account["preferences"]["countries"]) == 126
-    assert account["allowance"]["likesRemaining"] == 10
+
+
+async def test_new_account_prefers_all_countries(sign_in):
+    assert len((await sign_in(PHONE))["preferences"]["countries"]) == 126
+
+
+async def test_new_account_has_the_free_daily_likes(sign_in):
+    assert (await sign_in(PHONE))["allowance"]["likesRemaining"] == 10
 
 
 @pytest.mark.parametrize(

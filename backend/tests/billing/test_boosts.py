@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from app.models import User
 from app.task_names import TaskName
-from tests.support.discovery import activate_boost, get_allowance, get_json, get_user_ids
+from tests.support.requests import activate_boost, get_allowance, get_json, get_user_ids
 
 NOON = datetime(2026, 3, 10, 12, tzinfo=UTC)
 

@@ -6,7 +6,7 @@ import pytest
 from app.adapters import VerifiedTransaction
 from app.clock import get_now
 from app.models.enums import ProductId
-from tests.support.discovery import get_allowance, purchase_product
+from tests.support.requests import get_allowance, purchase_product
 
 PURCHASE = {"productId": "boosts_5", "storeTransactionId": "transaction-1"}
 

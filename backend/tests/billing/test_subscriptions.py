@@ -6,7 +6,7 @@ import pytest
 from app.adapters import VerifiedTransaction
 from app.models.enums import ProductId
 from app.task_names import TaskName
-from tests.support.discovery import (
+from tests.support.requests import (
     activate_boost,
     get_allowance,
     get_json,

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from app.clock import get_now
+from tests.support.requests import get_json
 
 
 @pytest.fixture
@@ -102,44 +103,44 @@ async def test_only_one_of_simultaneous_answers_succeeds(yuki, update_call):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-async def test_accepted_call_is_upcoming(yuki, call_id, update_call, get_matches_page):
+async def test_accepted_call_is_upcoming(yuki, call_id, update_call):
     await update_call(yuki, "accepted")
 
-    [call] = (await get_matches_page(yuki))["upcomingCalls"]
+    [call] = (await get_json(yuki, "/matches"))["upcomingCalls"]
     assert (call["id"], call["partnerName"]) == (call_id, "Mateo")
 
 
-async def test_cancelled_call_is_not_upcoming(mateo, yuki, update_call, get_matches_page):
+async def test_cancelled_call_is_not_upcoming(mateo, yuki, update_call):
     await update_call(yuki, "accepted")
 
     await update_call(yuki, "cancelled")
 
-    assert (await get_matches_page(mateo))["upcomingCalls"] == []
+    assert (await get_json(mateo, "/matches"))["upcomingCalls"] == []
 
 
-async def test_elapsed_call_is_not_upcoming(yuki, update_call, get_matches_page, time_machine):
+async def test_elapsed_call_is_not_upcoming(yuki, update_call, time_machine):
     await update_call(yuki, "accepted")
 
     time_machine.move_to(get_now() + timedelta(hours=2))
 
-    assert (await get_matches_page(yuki))["upcomingCalls"] == []
+    assert (await get_json(yuki, "/matches"))["upcomingCalls"] == []
 
 
-async def test_block_removes_upcoming_call(mateo, yuki, update_call, get_matches_page):
+async def test_block_removes_upcoming_call(mateo, yuki, update_call):
     await update_call(yuki, "accepted")
 
     await yuki.post("/blocks", json={"blockedId": mateo.id})
 
-    assert (await get_matches_page(mateo))["upcomingCalls"] == []
+    assert (await get_json(mateo, "/matches"))["upcomingCalls"] == []
 
 
-async def test_outsider_cannot_propose_call(create_member, propose_call):
+async def test_non_participant_cannot_propose_call(create_member, propose_call):
     response = await propose_call(await create_member(), "2099-01-01T12:00:00Z")
 
     assert response.status_code == 404
 
 
-async def test_outsider_cannot_answer_call(create_member, update_call):
+async def test_non_participant_cannot_answer_call(create_member, update_call):
     response = await update_call(await create_member(), "accepted")
 
     assert response.status_code == 404

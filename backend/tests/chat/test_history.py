@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.requests import get_json
+
 
 @pytest.fixture(autouse=True)
 async def five_messages(mateo, send_message):
@@ -16,13 +18,9 @@ def mark_read(conversation_id):
     return mark_read
 
 
-@pytest.fixture
-def get_unread_count(get_matches_page):
-    async def get_unread_count(member):
-        [match] = (await get_matches_page(member))["items"]
-        return match["unreadCount"]
-
-    return get_unread_count
+async def get_unread_count(member):
+    [match] = (await get_json(member, "/matches"))["items"]
+    return match["unreadCount"]
 
 
 @pytest.mark.parametrize(
@@ -40,7 +38,9 @@ def get_unread_count(get_matches_page):
         ({"afterSequence": 99}, [], None),
     ],
 )
-async def test_page_bounds(yuki, get_message_page, params, expected_sequences, expected_cursor):
+async def test_page_starts_or_ends_at_the_given_sequence(
+    yuki, get_message_page, params, expected_sequences, expected_cursor
+):
     page = await get_message_page(yuki, limit=2, **params)
 
     assert [message["sequence"] for message in page["items"]] == expected_sequences
@@ -70,10 +70,10 @@ async def test_invalid_page_request_names_field(yuki, conversation_id, params, e
     assert list(response.json()["fields"]) == [expected_field]
 
 
-async def test_outsider_cannot_list_messages(create_member, conversation_id):
-    outsider = await create_member()
+async def test_non_participant_cannot_list_messages(create_member, conversation_id):
+    non_participant = await create_member()
 
-    response = await outsider.get(f"/conversations/{conversation_id}/messages")
+    response = await non_participant.get(f"/conversations/{conversation_id}/messages")
 
     assert response.status_code == 404
 
@@ -86,20 +86,18 @@ async def test_page_takes_at_most_six_statements(yuki, list_messages, sql_statem
     assert len(sql_statements) <= 6
 
 
-async def test_messages_are_unread_for_recipient_only(mateo, yuki, get_unread_count):
+async def test_messages_are_unread_for_recipient_only(mateo, yuki):
     assert await get_unread_count(yuki) == 5
     assert await get_unread_count(mateo) == 0
 
 
-async def test_fetching_messages_does_not_mark_them_read(yuki, list_messages, get_unread_count):
+async def test_fetching_messages_does_not_mark_them_read(yuki, list_messages):
     await list_messages(yuki)
 
     assert await get_unread_count(yuki) == 5
 
 
-async def test_receipt_leaves_later_incoming_messages_unread(
-    yuki, send_message, mark_read, get_unread_count
-):
+async def test_receipt_leaves_later_incoming_messages_unread(yuki, send_message, mark_read):
     await send_message(yuki)
 
     await mark_read(yuki, 3)
@@ -107,7 +105,7 @@ async def test_receipt_leaves_later_incoming_messages_unread(
     assert await get_unread_count(yuki) == 2
 
 
-async def test_older_receipt_changes_nothing(yuki, mark_read, get_unread_count):
+async def test_older_receipt_changes_nothing(yuki, mark_read):
     await mark_read(yuki, 5)
 
     await mark_read(yuki, 2)
@@ -116,7 +114,7 @@ async def test_older_receipt_changes_nothing(yuki, mark_read, get_unread_count):
 
 
 async def test_receipt_past_last_message_does_not_void_later_receipts(
-    mateo, yuki, send_message, mark_read, get_unread_count
+    mateo, yuki, send_message, mark_read
 ):
     await mark_read(yuki, 1000)
     message = await send_message(mateo)
@@ -126,7 +124,7 @@ async def test_receipt_past_last_message_does_not_void_later_receipts(
     assert await get_unread_count(yuki) == 0
 
 
-async def test_outsider_cannot_mark_read(create_member, mark_read):
+async def test_non_participant_cannot_mark_read(create_member, mark_read):
     response = await mark_read(await create_member(), 5)
 
     assert response.status_code == 404

@@ -5,11 +5,7 @@ import pytest
 
 from app.clock import get_now
 from app.models import Match
-
-
-async def send_like(sender, recipient, comment=None):
-    response = await sender.post("/likes", json={"toUserId": recipient.id, "comment": comment})
-    return response.raise_for_status().json()["match"]
+from tests.support.requests import get_json, send_like
 
 
 async def test_new_match_is_announced_to_both_members(mateo, yuki, get_events):
@@ -24,9 +20,9 @@ async def test_new_match_is_announced_to_both_members(mateo, yuki, get_events):
 
 
 async def test_like_comments_open_conversation(mateo, yuki):
-    await send_like(mateo, yuki, "Me encanta tu sonrisa")
+    await send_like(mateo, yuki, comment="Me encanta tu sonrisa")
 
-    match = await send_like(yuki, mateo, "ありがとう")
+    match = (await send_like(yuki, mateo, comment="ありがとう"))["match"]
 
     response = await yuki.get(f"/conversations/{match['conversationId']}/messages")
     texts = [message["text"]["originalText"] for message in response.json()["items"]]
@@ -46,14 +42,14 @@ async def test_match_shows_translated_last_message(
 
 
 async def test_matches_are_paged_by_last_activity(
-    mateo, yuki, conversation_id, create_member, create_match, send_message, get_matches_page
+    mateo, yuki, conversation_id, create_member, create_match, send_message
 ):
     older_id = await create_match(yuki, await create_member())
     newer_id = await create_match(yuki, await create_member())
     await send_message(mateo)
 
-    first_page = await get_matches_page(yuki, limit=2)
-    second_page = await get_matches_page(yuki, limit=2, cursor=first_page["nextCursor"])
+    first_page = await get_json(yuki, "/matches", limit=2)
+    second_page = await get_json(yuki, "/matches", limit=2, cursor=first_page["nextCursor"])
 
     assert [match["id"] for match in first_page["items"]] == [conversation_id, newer_id]
     assert [match["id"] for match in second_page["items"]] == [older_id]
@@ -61,20 +57,20 @@ async def test_matches_are_paged_by_last_activity(
 
 
 async def test_total_unread_count_covers_later_pages(
-    mateo, yuki, create_member, create_match, send_message, get_matches_page
+    mateo, yuki, create_member, create_match, send_message
 ):
     other_sender = await create_member()
     await send_message(mateo)
     await send_message(other_sender, conversationId=await create_match(yuki, other_sender))
 
-    page = await get_matches_page(yuki, limit=1)
+    page = await get_json(yuki, "/matches", limit=1)
 
     assert page["totalUnreadCount"] == 2
 
 
 @pytest.mark.parametrize("cause", ["block", "unmatch", "deletion"])
 async def test_unread_count_clears_when_match_ends(
-    mateo, yuki, conversation_id, send_message, get_matches_page, cause
+    mateo, yuki, conversation_id, send_message, cause
 ):
     await send_message(mateo)
     end_match = {
@@ -85,11 +81,11 @@ async def test_unread_count_clears_when_match_ends(
 
     (await end_match()).raise_for_status()
 
-    assert (await get_matches_page(yuki))["totalUnreadCount"] == 0
+    assert (await get_json(yuki, "/matches"))["totalUnreadCount"] == 0
 
 
 async def test_page_with_translation_misses_takes_at_most_six_statements(
-    yuki, create_member, create_match, send_message, get_matches_page, sql_statements
+    yuki, create_member, create_match, send_message, sql_statements
 ):
     for number in range(3):
         partner = await create_member(distance_text=f"Profile {number}")
@@ -97,16 +93,16 @@ async def test_page_with_translation_misses_takes_at_most_six_statements(
         await send_message(partner, f"Mensaje {number}", conversationId=match_id)
     sql_statements.clear()
 
-    await get_matches_page(yuki)
+    await get_json(yuki, "/matches")
 
     assert len(sql_statements) <= 6
 
 
-async def test_unmatch_removes_match_for_both(mateo, yuki, conversation_id, get_matches_page):
+async def test_unmatch_removes_match_for_both(mateo, yuki, conversation_id):
     await mateo.delete(f"/matches/{conversation_id}")
 
-    assert (await get_matches_page(mateo))["items"] == []
-    assert (await get_matches_page(yuki))["items"] == []
+    assert (await get_json(mateo, "/matches"))["items"] == []
+    assert (await get_json(yuki, "/matches"))["items"] == []
 
 
 async def test_unmatch_closes_partners_chat(mateo, yuki, conversation_id, connect_socket):
@@ -127,9 +123,9 @@ async def test_unmatched_member_cannot_send(mateo, yuki, conversation_id, emit_m
 
 @pytest.mark.parametrize("method", ["GET", "DELETE"])
 async def test_another_members_match_is_not_found(create_member, conversation_id, method):
-    outsider = await create_member()
+    non_participant = await create_member()
 
-    response = await outsider.request(method, f"/matches/{conversation_id}")
+    response = await non_participant.request(method, f"/matches/{conversation_id}")
 
     assert response.status_code == 404
 

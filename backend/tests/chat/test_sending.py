@@ -3,6 +3,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.chat import build_message
+from tests.support.requests import get_json
+
 
 async def test_recipient_receives_message_on_socket(mateo, yuki, connect_socket, send_message):
     socket = await connect_socket(yuki)
@@ -26,12 +29,12 @@ async def test_repeated_id_returns_first_result(mateo, send_message):
     assert await send_message(mateo, "Adiós", id=message["id"]) == message
 
 
-async def test_repeated_id_counts_one_unread(mateo, yuki, send_message, get_matches_page):
+async def test_repeated_id_counts_one_unread(mateo, yuki, send_message):
     message = await send_message(mateo)
 
     await send_message(mateo, id=message["id"])
 
-    assert (await get_matches_page(yuki))["totalUnreadCount"] == 1
+    assert (await get_json(yuki, "/matches"))["totalUnreadCount"] == 1
 
 
 async def test_repeated_id_emits_one_event(mateo, yuki, send_message, get_events):
@@ -80,7 +83,7 @@ async def test_invalid_text_is_refused(mateo, emit_message, text):
     assert list(ack["error"]["fields"]) == ["text"]
 
 
-async def test_outsider_cannot_send(create_member, emit_message):
+async def test_non_participant_cannot_send(create_member, emit_message):
     ack = await emit_message(await create_member())
 
     assert ack["error"]["code"] == "not_found"
@@ -95,12 +98,12 @@ async def test_suspended_member_cannot_send(yuki, create_member, create_match, e
 
 
 async def test_blocked_member_cannot_send_on_open_socket(
-    mateo, yuki, connect_socket, build_payload, get_events, run_tasks
+    mateo, yuki, connect_socket, conversation_id, get_events, run_tasks
 ):
     socket = await connect_socket(mateo)
     (await yuki.post("/blocks", json={"blockedId": mateo.id})).raise_for_status()
 
-    ack = await socket.call("message:send", build_payload())
+    ack = await socket.call("message:send", build_message(conversation_id))
 
     assert ack["error"]["code"] == "not_found"
     assert await get_events(yuki, "message:new") == []

@@ -105,15 +105,15 @@ async def test_free_member_cannot_retry_like_comment(yuki, receive_like):
     assert response.status_code == 404
 
 
-async def test_outsider_cannot_retry_like_comment(yuki, create_member, receive_like):
-    outsider = await create_member(tier="plus")
+async def test_non_participant_cannot_retry_like_comment(yuki, create_member, receive_like):
+    non_participant = await create_member(tier="plus")
 
-    response = await retry_translation(outsider, "like", await receive_like(yuki))
+    response = await retry_translation(non_participant, "like", await receive_like(yuki))
 
     assert response.status_code == 404
 
 
-async def test_outsider_cannot_retry_message(create_member, failed_message):
+async def test_non_participant_cannot_retry_message(create_member, failed_message):
     response = await retry_translation(await create_member(), "message", failed_message["id"])
 
     assert response.status_code == 404

@@ -9,11 +9,11 @@ from tests.support.requests import list_items
 
 @pytest.fixture
 def count_users(begin_uow):
-    async def count():
+    async def count_users():
         async with begin_uow() as uow:
             return await uow.session.scalar(select(func.count(User.id)))
 
-    return count
+    return count_users
 
 
 async def test_seed_fills_an_empty_database_once(settings, count_users):

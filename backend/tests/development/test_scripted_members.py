@@ -2,8 +2,7 @@ import pytest
 
 from dev.scripted_members import answer_messages, return_likes
 from dev.seed.content import MEMBERS, REPLIES
-from tests.support.discovery import send_like
-from tests.support.requests import list_items
+from tests.support.requests import list_items, send_like
 
 
 @pytest.fixture
@@ -13,12 +12,12 @@ async def scripted_member(create_member):
 
 @pytest.fixture
 def run_script(begin_uow):
-    async def run():
+    async def run_script():
         async with begin_uow() as uow:
             await answer_messages(uow)
             await return_likes(uow)
 
-    return run
+    return run_script
 
 
 async def test_scripted_member_likes_back(create_member, scripted_member, run_script):
@@ -31,7 +30,7 @@ async def test_scripted_member_likes_back(create_member, scripted_member, run_sc
     assert match["profile"]["userId"] == scripted_member.id
 
 
-async def test_test_login_does_not_like_back(create_member, run_script):
+async def test_member_with_a_login_does_not_like_back(create_member, run_script):
     member = await create_member()
     await send_like(member, await create_member(phone=MEMBERS["yuki"].phone))
 

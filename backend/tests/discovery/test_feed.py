@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from app.clock import get_now
-from tests.support.discovery import get_all_items, get_json, get_user_ids, send_like, send_pass
+from tests.support.requests import get_json, get_user_ids, list_every_page, send_like, send_pass
 
 
 def get_time_ago(**duration):
@@ -108,7 +108,7 @@ async def test_pages_list_every_candidate_once_in_rank_order(create_member, limi
         await create_member(home_country=country, tier="unlimited")
         await create_member(home_country=country, last_active_at=tied_time)
 
-    profiles = await get_all_items(viewer, "/feed", limit)
+    profiles = await list_every_page(viewer, "/feed", limit)
 
     assert len(profiles) == 9
     assert [profile["userId"] for profile in profiles] == await get_user_ids(viewer, "/feed")

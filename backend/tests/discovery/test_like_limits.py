@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.support.discovery import get_allowance, get_json, get_user_ids, send_like, set_time_zone
+from tests.support.requests import get_allowance, get_json, get_user_ids, send_like, set_time_zone
 
 NOON = datetime(2026, 3, 10, 12, tzinfo=UTC)
 

@@ -3,14 +3,8 @@ from datetime import timedelta
 import pytest
 
 from app.clock import get_now
-from tests.support.discovery import (
-    get_all_items,
-    get_json,
-    purchase_product,
-    send_like,
-    send_pass,
-)
 from tests.support.members import PHOTO_PREVIEW
+from tests.support.requests import get_json, list_every_page, purchase_product, send_like, send_pass
 
 
 async def test_free_member_receives_only_count_and_previews(create_member):
@@ -99,7 +93,7 @@ async def test_pages_list_priority_likes_first_and_then_newest(create_member, li
     for sender, priority in zip(senders, [True, False, True, False], strict=True):
         await send_like(sender, viewer, priority=priority)
 
-    likes = await get_all_items(viewer, "/likes", limit)
+    likes = await list_every_page(viewer, "/likes", limit)
 
     sender_ids = [like["profile"]["userId"] for like in likes]
     assert sender_ids == [senders[index].id for index in (2, 0, 3, 1)]

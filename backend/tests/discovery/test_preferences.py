@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.discovery import get_json, get_user_ids
+from tests.support.requests import get_json, get_user_ids
 
 PREFERENCES = {"countries": ["ES", "JP"], "ageMin": 25, "ageMax": 60, "genders": ["woman"]}
 

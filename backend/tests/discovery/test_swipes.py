@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.discovery import get_allowance, get_json, send_like, send_pass
+from tests.support.requests import get_allowance, get_json, send_like, send_pass
 
 
 async def test_unreciprocated_like_gives_no_match(create_member):

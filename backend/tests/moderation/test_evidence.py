@@ -26,12 +26,12 @@ async def conversation_id(create_match, reporter, reported):
 
 @pytest.fixture
 def erase_evidence(run_task, run_tasks, time_machine):
-    async def erase(after):
+    async def erase_evidence(after):
         time_machine.move_to(get_now() + after)
         await run_task(TaskName.ERASE_EXPIRED_EVIDENCE)
         await run_tasks()
 
-    return erase
+    return erase_evidence
 
 
 def list_message_texts(report):

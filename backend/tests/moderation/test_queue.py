@@ -20,7 +20,7 @@ QUEUES = [*DECISIONS, "suspensions"]
 def add_item(create_member_with_files, report_member, sanction_member, set_fakes):
     """Add one item to a queue, and return the member whom it concerns."""
 
-    async def add(queue, photo_count=2):
+    async def add_item(queue, photo_count=2):
         await set_fakes(photo_checker="working")
         member = await create_member_with_files(photo_count=photo_count)
         await set_fakes(photo_checker="pending")
@@ -33,7 +33,7 @@ def add_item(create_member_with_files, report_member, sanction_member, set_fakes
         await actions[queue](member)
         return member
 
-    return add
+    return add_item
 
 
 async def get_decision_url(moderator, queue):

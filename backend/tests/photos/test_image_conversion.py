@@ -22,11 +22,11 @@ async def member(create_member):
 def store_image(member):
     """Upload a file and return the stored image."""
 
-    async def store(content, url_field="url"):
+    async def store_image(content, url_field="url"):
         photo = await upload_photo(member, content)
         return await download_image(member, photo[url_field])
 
-    return store
+    return store_image
 
 
 def assert_color(image, expected_color, position=(5, 5)):

@@ -21,12 +21,12 @@ async def member(create_member_with_files, set_fakes):
 
 @pytest.fixture
 def retry_checks(run_task, run_tasks, time_machine):
-    async def retry(after=timedelta(minutes=1)):
+    async def retry_checks(after=timedelta(minutes=1)):
         time_machine.move_to(get_now() + after)
         await run_task(TaskName.RETRY_PHOTO_CHECKS)
         return await run_tasks()
 
-    return retry
+    return retry_checks
 
 
 async def get_photo(member):

@@ -2,8 +2,9 @@
 
 import pytest
 
+from tests.support.chat import build_message
 from tests.support.moderation import post_report
-from tests.support.requests import build_message, get_json, list_items
+from tests.support.requests import get_json, list_items
 
 HIDING_CAUSES = ["blocked", "blocking", "reported", "suspended", "banned", "deleted"]
 
@@ -47,11 +48,11 @@ def hide_subject(cause, viewer, subject, sanction_member):
         "deleted": lambda: subject.delete("/me"),
     }
 
-    async def hide():
+    async def hide_subject():
         if cause:
             await actions[cause]()
 
-    return hide
+    return hide_subject
 
 
 @pytest.fixture
@@ -59,28 +60,28 @@ async def send_from_open_socket(cause, subject, conversation_id, connect_socket)
     """Send as the subject, on a socket that was opened before they were hidden."""
     socket = await connect_socket(subject)
 
-    async def send():
+    async def send_from_open_socket():
         if cause in {"banned", "deleted"}:
             await socket.wait_for_event("disconnect")
         else:
             await socket.call("message:send", build_message(conversation_id))
 
-    return send
+    return send_from_open_socket
 
 
-async def test_feed(viewer, hide_subject, expected_count):
+async def test_feed_follows_visibility(viewer, hide_subject, expected_count):
     await hide_subject()
 
     assert len(await list_items(viewer, "/feed")) == expected_count
 
 
-async def test_new_picks(viewer, hide_subject, expected_count):
+async def test_new_picks_follows_visibility(viewer, hide_subject, expected_count):
     await hide_subject()
 
     assert len(await list_items(viewer, "/picks")) == expected_count
 
 
-async def test_stored_picks(viewer, hide_subject, expected_count):
+async def test_stored_picks_follows_visibility(viewer, hide_subject, expected_count):
     await viewer.get("/picks")
 
     await hide_subject()
@@ -88,7 +89,7 @@ async def test_stored_picks(viewer, hide_subject, expected_count):
     assert len(await list_items(viewer, "/picks")) == expected_count
 
 
-async def test_likes_page(viewer, subject, hide_subject, expected_count):
+async def test_likes_page_follows_visibility(viewer, subject, hide_subject, expected_count):
     await subject.post("/likes", json={"toUserId": viewer.id})
 
     await hide_subject()
@@ -97,32 +98,36 @@ async def test_likes_page(viewer, subject, hide_subject, expected_count):
     assert (len(page["items"]), page["totalCount"]) == (expected_count, expected_count)
 
 
-async def test_outgoing_like(viewer, subject, hide_subject, expected_status):
+async def test_outgoing_like_follows_visibility(viewer, subject, hide_subject, expected_status):
     await hide_subject()
 
     response = await viewer.post("/likes", json={"toUserId": subject.id})
     assert response.status_code == expected_status
 
 
-async def test_profile_detail(viewer, subject, hide_subject, expected_status):
+async def test_profile_detail_follows_visibility(viewer, subject, hide_subject, expected_status):
     await hide_subject()
 
     assert (await viewer.get(f"/profiles/{subject.id}")).status_code == expected_status
 
 
-async def test_matches_page(viewer, conversation_id, hide_subject, expected_count):
+async def test_matches_page_follows_visibility(
+    viewer, conversation_id, hide_subject, expected_count
+):
     await hide_subject()
 
     assert len(await list_items(viewer, "/matches")) == expected_count
 
 
-async def test_match_detail(viewer, conversation_id, hide_subject, expected_status):
+async def test_match_detail_follows_visibility(
+    viewer, conversation_id, hide_subject, expected_status
+):
     await hide_subject()
 
     assert (await viewer.get(f"/matches/{conversation_id}")).status_code == expected_status
 
 
-async def test_unread_count(
+async def test_unread_count_follows_visibility(
     viewer, subject, conversation_id, send_text, hide_subject, expected_count
 ):
     await send_text(subject, conversation_id)
@@ -132,14 +137,18 @@ async def test_unread_count(
     assert (await get_json(viewer, "/matches"))["totalUnreadCount"] == expected_count
 
 
-async def test_message_history(viewer, conversation_id, hide_subject, expected_status):
+async def test_message_history_follows_visibility(
+    viewer, conversation_id, hide_subject, expected_status
+):
     await hide_subject()
 
     response = await viewer.get(f"/conversations/{conversation_id}/messages")
     assert response.status_code == expected_status
 
 
-async def test_outgoing_message(cause, viewer, conversation_id, send_text, hide_subject):
+async def test_outgoing_message_follows_visibility(
+    cause, viewer, conversation_id, send_text, hide_subject
+):
     await hide_subject()
 
     error = (await send_text(viewer, conversation_id)).get("error") or {}
@@ -147,7 +156,7 @@ async def test_outgoing_message(cause, viewer, conversation_id, send_text, hide_
 
 
 @pytest.mark.parametrize("event_name", ["message:new", "message:translated"])
-async def test_message_event(
+async def test_message_event_follows_visibility(
     viewer, hide_subject, send_from_open_socket, run_tasks, get_events, event_name, expected_count
 ):
     await hide_subject()
@@ -158,7 +167,7 @@ async def test_message_event(
     assert len(await get_events(viewer, event_name)) == expected_count
 
 
-async def test_translation_event_of_earlier_message(
+async def test_translation_event_of_earlier_message_follows_visibility(
     viewer, subject, conversation_id, send_text, hide_subject, run_tasks, get_events, expected_count
 ):
     await send_text(subject, conversation_id)
@@ -169,7 +178,9 @@ async def test_translation_event_of_earlier_message(
     assert len(await get_events(viewer, "message:translated")) == expected_count
 
 
-async def test_like_event(viewer, subject, hide_subject, get_events, expected_count):
+async def test_like_event_follows_visibility(
+    viewer, subject, hide_subject, get_events, expected_count
+):
     await hide_subject()
 
     await subject.post("/likes", json={"toUserId": viewer.id})
@@ -177,7 +188,9 @@ async def test_like_event(viewer, subject, hide_subject, get_events, expected_co
     assert len(await get_events(viewer, "like:new")) == expected_count
 
 
-async def test_match_event(viewer, subject, hide_subject, get_events, expected_count):
+async def test_match_event_follows_visibility(
+    viewer, subject, hide_subject, get_events, expected_count
+):
     await viewer.post("/likes", json={"toUserId": subject.id})
     await hide_subject()
 
@@ -186,7 +199,7 @@ async def test_match_event(viewer, subject, hide_subject, get_events, expected_c
     assert len(await get_events(viewer, "match:new")) == expected_count
 
 
-async def test_message_push(
+async def test_message_push_follows_visibility(
     viewer, hide_subject, send_from_open_socket, run_tasks, get_pushes, expected_count
 ):
     await hide_subject()
@@ -197,7 +210,7 @@ async def test_message_push(
     assert len(await get_pushes(viewer)) == expected_count
 
 
-async def test_push_of_earlier_message(
+async def test_push_of_earlier_message_follows_visibility(
     viewer, subject, conversation_id, send_text, hide_subject, run_tasks, get_pushes, expected_count
 ):
     await send_text(subject, conversation_id)
@@ -208,7 +221,9 @@ async def test_push_of_earlier_message(
     assert len(await get_pushes(viewer)) == expected_count
 
 
-async def test_like_push(viewer, subject, hide_subject, run_tasks, get_pushes, expected_count):
+async def test_like_push_follows_visibility(
+    viewer, subject, hide_subject, run_tasks, get_pushes, expected_count
+):
     await hide_subject()
 
     await subject.post("/likes", json={"toUserId": viewer.id})
@@ -217,7 +232,9 @@ async def test_like_push(viewer, subject, hide_subject, run_tasks, get_pushes, e
     assert len(await get_pushes(viewer)) == expected_count
 
 
-async def test_match_push(viewer, subject, hide_subject, run_tasks, get_pushes, expected_count):
+async def test_match_push_follows_visibility(
+    viewer, subject, hide_subject, run_tasks, get_pushes, expected_count
+):
     await viewer.post("/likes", json={"toUserId": subject.id})
     await hide_subject()
 

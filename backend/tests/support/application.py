@@ -80,11 +80,11 @@ async def create_other_app(settings, adapters):
     """Create another API instance on the same database, with `overrides` of its settings."""
     apps = []
 
-    def create(**overrides):
+    def create_other_app(**overrides):
         apps.append(create_app(settings.model_copy(update=overrides), adapters))
         return apps[-1]
 
-    yield create
+    yield create_other_app
     for app in apps:
         await app.state.runtime.close()
 

@@ -28,18 +28,18 @@ async def pop_task(runtime):
 def run_task(runtime):
     """Run one task by name, as beat would."""
 
-    async def run(name, /, **arguments):
+    async def run_task(name, /, **arguments):
         await runtime.wait_for_background_tasks()
         await TASKS_BY_NAME[name].run(runtime, arguments)
 
-    return run
+    return run_task
 
 
 @pytest.fixture
 def run_tasks(runtime, run_task):
     """Run the enqueued tasks, and those that they enqueue, and return their names."""
 
-    async def run():
+    async def run_tasks():
         await runtime.wait_for_background_tasks()
         names = []
         while task := await pop_task(runtime):
@@ -48,14 +48,14 @@ def run_tasks(runtime, run_task):
             names.append(name)
         return names
 
-    return run
+    return run_tasks
 
 
 @pytest.fixture
 def get_events(runtime):
     """Return the payloads of the events of one name that were emitted to a member."""
 
-    async def get(member, event_name):
+    async def get_events(member, event_name):
         await runtime.wait_for_background_tasks()
         return [
             call.args[1]
@@ -64,12 +64,12 @@ def get_events(runtime):
         ]
 
     with patch.object(runtime.socket_server, "emit", wraps=runtime.socket_server.emit) as emit:
-        yield get
+        yield get_events
 
 
 @pytest.fixture
 def get_pushes(runtime):
-    async def get(member):
+    async def get_pushes(member):
         return await get_sent_notifications(runtime.redis, member.push_token)
 
-    return get
+    return get_pushes

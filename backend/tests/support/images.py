@@ -38,12 +38,12 @@ async def download_image(client, url):
 def create_member_with_files(create_member):
     """Like `create_member`, but the photos are uploaded, so that their files exist."""
 
-    async def create(*, photo_count=2, **overrides):
+    async def create_member_with_files(*, photo_count=2, **overrides):
         member = await create_member(photo_count=0, **overrides)
         member.photos = [await upload_photo(member) for _ in range(photo_count)]
         return member
 
-    return create
+    return create_member_with_files
 
 
 @pytest.fixture

@@ -66,7 +66,7 @@ def create_member(app, settings, begin_uow):
     """Create an onboarded member. `overrides` are columns of User, Preferences or Allowance."""
     phones = (f"+3461{index:07}" for index in itertools.count())
 
-    async def create(*, photo_count=2, **overrides):
+    async def create_member(*, photo_count=2, **overrides):
         push_token = overrides.pop("push_token", f"push-{uuid4()}")
         preferences = pop_columns(overrides, Preferences)
         allowance = pop_columns(overrides, Allowance)
@@ -93,14 +93,14 @@ def create_member(app, settings, begin_uow):
             )
         return Member(app, user_id=user_id, phone=user["phone"], token=token, push_token=push_token)
 
-    return create
+    return create_member
 
 
 @pytest.fixture
 def create_match(begin_uow):
     """Match two members who liked each other, and return the conversation id."""
 
-    async def create(first, second, match_id=None):
+    async def create_match(first, second, match_id=None):
         match_id = match_id or uuid4()
         async with begin_uow() as uow:
             await uow.session.execute(insert(Match).values(id=match_id))
@@ -113,4 +113,4 @@ def create_match(begin_uow):
                 )
         return str(match_id)
 
-    return create
+    return create_match

@@ -15,29 +15,49 @@ async def list_items(member, url):
     return (await get_json(member, url))["items"]
 
 
-async def list_every_page(member, url):
-    """Return the items of a list that is read one item per page."""
-    page = await get_json(member, url, limit=1)
+async def list_every_page(member, url, limit=1):
+    page = await get_json(member, url, limit=limit)
     items = page["items"]
     while page["nextCursor"]:
-        page = await get_json(member, url, limit=1, cursor=page["nextCursor"])
+        page = await get_json(member, url, limit=limit, cursor=page["nextCursor"])
         items += page["items"]
     return items
 
 
-@pytest.fixture
-def send_text(connect_socket):
-    """Send a Spanish message on a new socket, and return the acknowledgement."""
-
-    async def send(sender, conversation_id, text="Hola"):
-        socket = await connect_socket(sender)
-        return await socket.call("message:send", build_message(conversation_id, text))
-
-    return send
+async def get_allowance(member):
+    return (await get_json(member, "/me"))["allowance"]
 
 
-def build_message(conversation_id, text="Hola"):
-    return {"id": str(uuid4()), "conversationId": conversation_id, "text": text, "language": "es"}
+async def get_user_ids(member, url, **params):
+    page = await get_json(member, url, **params)
+    return [profile["userId"] for profile in page["items"]]
+
+
+async def send_like(sender, recipient, **fields):
+    response = await sender.post("/likes", json={"toUserId": recipient.id, **fields})
+    return response.raise_for_status().json()
+
+
+async def send_pass(sender, recipient):
+    response = await sender.post("/passes", json={"toUserId": recipient.id})
+    response.raise_for_status()
+
+
+async def set_time_zone(member, time_zone):
+    response = await member.patch("/me", json={"timeZone": time_zone})
+    response.raise_for_status()
+
+
+async def purchase_product(member, product_id, transaction_id=None):
+    body = {"productId": product_id, "storeTransactionId": transaction_id or str(uuid4())}
+    response = await member.post("/purchases", json=body)
+    return response.raise_for_status().json()
+
+
+async def activate_boost(member, activation_id=None):
+    body = {"activationId": activation_id or str(uuid4())}
+    response = await member.post("/boosts/activate", json=body)
+    return response.raise_for_status().json()
 
 
 @pytest.fixture

@@ -55,7 +55,7 @@ async def open_socket():
     """Connect to `url` with the `auth` payload, or raise SocketRefusedError."""
     sockets = []
 
-    async def connect(url, auth):
+    async def open_socket(url, auth):
         socket = SocketClient(http_session)
         sockets.append(socket)
         try:
@@ -66,7 +66,7 @@ async def open_socket():
         return socket
 
     async with aiohttp.ClientSession() as http_session:
-        yield connect
+        yield open_socket
         for socket in sockets:
             await socket.disconnect()
 

@@ -1,8 +1,15 @@
-"""Most tests here use one match: Mateo, who reads Spanish, and Yuki, who reads Japanese."""
+"""Most chat tests use one match: Mateo, who reads Spanish, and Yuki, who reads Japanese."""
 
 from uuid import uuid4
 
 import pytest
+
+from tests.support.requests import get_json
+
+
+def build_message(conversation_id, text="Hola", **overrides):
+    message = {"id": str(uuid4()), "conversationId": conversation_id, "language": "es"}
+    return message | {"text": text} | overrides
 
 
 @pytest.fixture
@@ -21,23 +28,20 @@ async def conversation_id(create_match, mateo, yuki):
 
 
 @pytest.fixture
-def build_payload(conversation_id):
-    def build_payload(text="Hola", **overrides):
-        payload = {"id": str(uuid4()), "conversationId": conversation_id, "language": "es"}
-        return payload | {"text": text} | overrides
+def send_text(connect_socket):
+    """Send `message:send` on a new socket, and return the acknowledgement."""
 
-    return build_payload
+    async def send_text(sender, conversation_id, text="Hola", **overrides):
+        socket = await connect_socket(sender)
+        return await socket.call("message:send", build_message(conversation_id, text, **overrides))
+
+    return send_text
 
 
 @pytest.fixture
-def emit_message(connect_socket, build_payload):
-    """Send `message:send` on a new socket, and return the acknowledgement."""
-
-    async def emit_message(sender, text="Hola", **overrides):
-        socket = await connect_socket(sender)
-        return await socket.call("message:send", build_payload(text, **overrides))
-
-    return emit_message
+def emit_message(send_text, conversation_id):
+    """`send_text` in the conversation of the `conversation_id` fixture."""
+    return lambda sender, *text, **overrides: send_text(sender, conversation_id, *text, **overrides)
 
 
 @pytest.fixture
@@ -55,8 +59,7 @@ def send_message(emit_message):
 @pytest.fixture
 def get_message_page(conversation_id):
     async def get_message_page(member, **params):
-        response = await member.get(f"/conversations/{conversation_id}/messages", params=params)
-        return response.raise_for_status().json()
+        return await get_json(member, f"/conversations/{conversation_id}/messages", **params)
 
     return get_message_page
 
@@ -68,15 +71,6 @@ def list_messages(get_message_page):
         return page["items"]
 
     return list_messages
-
-
-@pytest.fixture
-def get_matches_page():
-    async def get_matches_page(member, **params):
-        response = await member.get("/matches", params=params)
-        return response.raise_for_status().json()
-
-    return get_matches_page
 
 
 @pytest.fixture
