@@ -20,7 +20,7 @@ from app.routes.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from app.routes.sockets import register_socket_routes
 from app.runtime import create_runtime
 from app.schemas.errors import ErrorResponse
-from app.services.verification import MAX_FRAME_COUNT
+from app.services.photos.verification import MAX_FRAME_COUNT
 
 MAX_FILE_COUNT_BY_PATH = {"/photos": 1, "/verification": MAX_FRAME_COUNT}
 

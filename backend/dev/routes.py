@@ -12,9 +12,9 @@ from app.models import User
 from app.routes.dependencies import Uow
 from app.schemas.auth import SessionToken
 from app.schemas.base import Schema
-from app.services.identities import sign_in_identity
-from app.services.phone_numbers import normalize_phone
-from app.services.sessions import create_session
+from app.services.auth.identities import sign_in_identity
+from app.services.auth.phone_numbers import normalize_phone
+from app.services.auth.sessions import create_session
 from dev import fakes
 from dev.seed.content import MEMBERS, SeedMember
 from dev.seed.members import insert_member

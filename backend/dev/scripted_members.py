@@ -19,9 +19,9 @@ from app.models.enums import CallState, LikeState, MatchState, MessageKind, User
 from app.runtime import create_runtime
 from app.schemas.message import MessageSendRequest
 from app.schemas.swipe import LikeRequest
-from app.services.calls import update_call
-from app.services.messages import send_message
-from app.services.swipes import create_like
+from app.services.chat.calls import update_call
+from app.services.chat.messages import send_message
+from app.services.discovery.swipes import create_like
 from app.unit_of_work import UnitOfWork, begin_unit_of_work
 from dev.fakes import create_fake_adapters
 from dev.logs import configure_dev_logging

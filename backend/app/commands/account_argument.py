@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement
 
 from app.errors import InvalidFieldError
 from app.models import User
-from app.services.phone_numbers import normalize_phone
+from app.services.auth.phone_numbers import normalize_phone
 
 ACCOUNT_HELP = "a phone number such as +34612345678, or a user id"
 

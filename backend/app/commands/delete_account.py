@@ -12,7 +12,7 @@ from app.config import ProductionSettings, load_settings
 from app.models import User
 from app.models.enums import UserStatus
 from app.runtime import create_runtime
-from app.services import account_deletion
+from app.services.accounts import account_deletion
 from app.unit_of_work import begin_unit_of_work
 
 

@@ -11,7 +11,7 @@ from app.schemas.auth import (
     PhoneVerifyRequest,
     SessionToken,
 )
-from app.services import apple_sign_in, phone_sign_in, sessions
+from app.services.auth import apple_sign_in, phone_sign_in, sessions
 from app.services.rate_limits import enforce_rate_limit, get_address_key
 
 

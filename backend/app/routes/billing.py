@@ -3,8 +3,8 @@ from fastapi import APIRouter
 from app.routes.dependencies import CurrentUser, OnboardedUser, Uow
 from app.schemas.account import Account
 from app.schemas.billing import BoostActivationRequest, PurchaseRequest
-from app.services import boosts, purchases
-from app.services.accounts import build_account
+from app.services.accounts.own_account import build_account
+from app.services.billing import boosts, purchases
 
 router = APIRouter(tags=["billing"])
 

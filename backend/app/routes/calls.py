@@ -4,7 +4,7 @@ from app.routes.dependencies import CurrentUser, Uow
 from app.routes.path_parameters import CallId, ConversationId
 from app.schemas.call import CallProposalRequest, CallUpdateRequest
 from app.schemas.message import ChatMessage
-from app.services import calls
+from app.services.chat import calls
 
 router = APIRouter(tags=["calls"])
 

@@ -1,7 +1,7 @@
 from app.models import User
 from app.routes.sockets import SocketRoute
 from app.schemas.message import MessageSendAck, MessageSendRequest
-from app.services import messages
+from app.services.chat import messages
 from app.unit_of_work import UnitOfWork
 
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.routes.dependencies import CurrentUser, Uow
 from app.routes.path_parameters import ConversationId
 from app.schemas.message import MessagePage, MessagePageRequest, ReadReceiptRequest
-from app.services import message_history
+from app.services.chat import message_history
 
 router = APIRouter(tags=["conversations"])
 

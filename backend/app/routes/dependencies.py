@@ -10,8 +10,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from app.errors import ApiError, ForbiddenError, UnauthorizedError
 from app.models import User
 from app.schemas.errors import ErrorCode
+from app.services.auth.sessions import Authentication, authenticate_token
 from app.services.pagination import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE, PageRequest
-from app.services.sessions import Authentication, authenticate_token
 from app.unit_of_work import UnitOfWork
 
 

@@ -5,7 +5,7 @@ from app.schemas.base import Page
 from app.schemas.picks import PicksPage
 from app.schemas.preferences import FeedPreferences
 from app.schemas.profile import PublicProfile
-from app.services import feed, picks, preferences
+from app.services.discovery import feed, picks, preferences
 
 router = APIRouter(tags=["discovery"])
 

@@ -6,7 +6,7 @@ from app.routes.dependencies import CurrentUser, Paging, Uow
 from app.routes.path_parameters import MatchId
 from app.schemas.base import Page
 from app.schemas.match import EndedMatch, MatchesPage, MatchSummary
-from app.services import match_ending, matches
+from app.services.chat import match_ending, matches
 
 router = APIRouter(tags=["matches"])
 

@@ -4,7 +4,7 @@ from app.models.enums import PhotoSize
 from app.routes.dependencies import OptionalUser, Uow
 from app.routes.path_parameters import PhotoId
 from app.routes.responses import JpegResponse
-from app.services import photo_access
+from app.services.photos import photo_access
 
 router = APIRouter(tags=["media"])
 

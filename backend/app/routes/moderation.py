@@ -27,7 +27,7 @@ from app.services.moderation import (
     suspensions,
     verification_queue,
 )
-from app.services.verification import MAX_FRAME_COUNT
+from app.services.photos.verification import MAX_FRAME_COUNT
 
 router = APIRouter(prefix="/moderation", tags=["moderation"])
 

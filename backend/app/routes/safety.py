@@ -6,7 +6,7 @@ from app.routes.dependencies import OnboardedUser, Paging, Uow
 from app.routes.path_parameters import UserId
 from app.schemas.base import Page
 from app.schemas.safety import BlockedMember, BlockRequest, ReportRequest
-from app.services import blocks, reports
+from app.services.safety import blocks, reports
 
 router = APIRouter(tags=["safety"])
 

@@ -14,7 +14,7 @@ from app.models import User
 from app.routes.error_handlers import build_validation_error, convert_exception
 from app.runtime import Runtime
 from app.schemas.base import Schema
-from app.services.sessions import authenticate_session, authenticate_token
+from app.services.auth.sessions import authenticate_session, authenticate_token
 from app.socket_server import get_session_room, get_user_room
 from app.unit_of_work import UnitOfWork, begin_unit_of_work
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.routes.dependencies import OnboardedUser, Paging, Uow
 from app.schemas.swipe import LikeRequest, LikeResult, LikesPage, PassRequest
-from app.services import incoming_likes, swipes
+from app.services.discovery import incoming_likes, swipes
 
 router = APIRouter(tags=["swipes"])
 

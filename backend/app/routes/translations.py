@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routes.dependencies import CurrentUser, Uow
 from app.routes.path_parameters import MessageId
 from app.schemas.translation import TranslationCheck, TranslationRetryRequest
-from app.services import translation_actions
+from app.services.translation import translation_actions
 
 router = APIRouter(tags=["translations"])
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter, UploadFile
 
 from app.routes.dependencies import OnboardedUser, Uow
 from app.schemas.account import Account
-from app.services import verification
+from app.services.photos import verification
 
 router = APIRouter(tags=["verification"])
 

@@ -1,0 +1,1 @@
+"""Business rules, with one package per area. The modules at this level serve every area."""

@@ -10,10 +10,10 @@ from app.adapters import AdapterError, PushNotification
 from app.clock import get_now
 from app.localization import get_text
 from app.models import AuthSession, Match, User
+from app.services.accounts.local_time import is_within_active_hours
 from app.services.adapter_calls import call_adapter
-from app.services.conversations import select_conversations
-from app.services.local_time import is_within_active_hours
-from app.services.visibility import VIEWER_ID, build_visibility_filter
+from app.services.chat.conversations import select_conversations
+from app.services.safety.visibility import VIEWER_ID, build_visibility_filter
 from app.task_names import TaskName
 from app.unit_of_work import UnitOfWork
 

@@ -1,6 +1,10 @@
 from datetime import timedelta
 
-from app.services.account_erasure import enqueue_due_erasures, erase_account, purge_tombstones
+from app.services.accounts.account_erasure import (
+    enqueue_due_erasures,
+    erase_account,
+    purge_tombstones,
+)
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
-from app.services.phone_sign_in import delete_expired_codes
-from app.services.sessions import delete_expired_sessions
+from app.services.auth.phone_sign_in import delete_expired_codes
+from app.services.auth.sessions import delete_expired_sessions
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

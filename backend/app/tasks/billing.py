@@ -1,7 +1,7 @@
 from datetime import timedelta
 
-from app.services.boosts import clear_ended_boosts
-from app.services.subscriptions import expire_subscriptions
+from app.services.billing.boosts import clear_ended_boosts
+from app.services.billing.subscriptions import expire_subscriptions
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from app.services.report_evidence import erase_expired_evidence
+from app.services.safety.report_evidence import erase_expired_evidence
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

@@ -1,9 +1,13 @@
 from datetime import timedelta
 
-from app.services.adapter_retries import FIRST_RETRY_DELAY, retry_face_matches, retry_photo_checks
-from app.services.photo_moderation import recheck_photo
-from app.services.storage import delete_scheduled_files
-from app.services.verification import match_faces
+from app.services.photos.check_retries import (
+    FIRST_RETRY_DELAY,
+    retry_face_matches,
+    retry_photo_checks,
+)
+from app.services.photos.photo_moderation import recheck_photo
+from app.services.photos.storage import delete_scheduled_files
+from app.services.photos.verification import match_faces
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from app.services.translation_jobs import translate_messages, translate_texts
+from app.services.translation.translation_jobs import translate_messages, translate_texts
 from app.task_names import TaskName
 from app.tasks.definition import TaskDefinition
 

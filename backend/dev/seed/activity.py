@@ -7,7 +7,7 @@ from itertools import permutations
 from app.clock import get_now
 from app.models import Like, Match, MatchParticipant, Message, User
 from app.models.enums import LikeState
-from app.services.scam_detection import contains_payment_details
+from app.services.safety.scam_detection import contains_payment_details
 from app.unit_of_work import UnitOfWork
 from dev.seed.content import SeedLike, SeedMatch
 from dev.seed.translations import cache_translations

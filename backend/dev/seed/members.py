@@ -8,9 +8,9 @@ from zlib import crc32
 from app.clock import get_now
 from app.models import Allowance, Photo, Preferences, User
 from app.models.enums import PhotoModeration, PhotoSize, Tier, VerificationStatus
-from app.services import storage
-from app.services.identities import hash_identity
-from app.services.local_time import get_next_midnight
+from app.services.accounts.local_time import get_next_midnight
+from app.services.auth.identities import hash_identity
+from app.services.photos import storage
 from app.unit_of_work import UnitOfWork
 from dev.seed.content import SeedMember
 from dev.seed.photos import convert_demo_photo, list_demo_photo_paths

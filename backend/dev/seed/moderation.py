@@ -8,9 +8,9 @@ from sqlalchemy import update
 from app.models import Report, User, VerificationAttempt
 from app.models.enums import PhotoModeration, VerificationStatus
 from app.schemas.safety import ReportRequest
-from app.services import storage
-from app.services.photo_listing import list_user_photos
-from app.services.reports import create_report
+from app.services.photos import storage
+from app.services.photos.photo_listing import list_user_photos
+from app.services.safety.reports import create_report
 from app.unit_of_work import UnitOfWork
 from dev.seed.activity import get_past_time
 from dev.seed.content import SeedReport

@@ -3,7 +3,7 @@
 from functools import cache
 from pathlib import Path
 
-from app.services.images import ConvertedImage, convert_image
+from app.services.photos.images import ConvertedImage, convert_image
 
 DEMO_PHOTO_DIRECTORY = Path(__file__).parent.parent / "demo_photos"
 DEMO_PHOTO_PIXEL_COUNT = 810 * 1080

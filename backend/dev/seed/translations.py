@@ -2,7 +2,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from app.models import Translation
 from app.models.enums import TranslationStatus
-from app.services.translations import SourceText, compute_source_hash
+from app.services.translation.translation_cache import SourceText, compute_source_hash
 from app.unit_of_work import UnitOfWork
 from dev.seed.content import TextByLanguage
 

@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from app.services.ages import calculate_age, calculate_birth_date_bounds
+from app.services.accounts.ages import calculate_age, calculate_birth_date_bounds
 
 ONE_DAY = timedelta(days=1)
 

@@ -6,8 +6,8 @@ from sqlalchemy import select
 
 from app.clock import get_now
 from app.models import Base
-from app.services import storage
-from app.services.sessions import create_session
+from app.services.auth.sessions import create_session
+from app.services.photos import storage
 from app.task_names import TaskName
 from tests.support.images import submit_frames
 from tests.support.requests import get_json, list_items

@@ -2,7 +2,7 @@ from unittest.mock import AsyncMock
 
 from app.adapters import AdapterError
 from app.models import BannedIdentity
-from app.services.identities import hash_identity
+from app.services.auth.identities import hash_identity
 
 
 async def create_identity_token(client, subject="apple-subject"):

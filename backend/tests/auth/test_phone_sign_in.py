@@ -9,7 +9,7 @@ from sqlalchemy import select
 from app import localization
 from app.clock import get_now
 from app.models import BannedIdentity, SignInCode
-from app.services.identities import hash_identity
+from app.services.auth.identities import hash_identity
 from app.task_names import TaskName
 from dev.fakes import get_sent_code
 

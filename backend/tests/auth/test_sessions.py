@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from app.clock import get_now
 from app.models import AuthSession, User
-from app.services.sessions import create_session, revoke_user_sessions
+from app.services.auth.sessions import create_session, revoke_user_sessions
 from app.task_names import TaskName
 from tests.support.sockets import SocketRefusedError
 

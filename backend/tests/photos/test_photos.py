@@ -5,8 +5,8 @@ from datetime import timedelta
 import pytest
 
 from app.clock import get_now
-from app.services import image_uploads
-from app.services.images import convert_image
+from app.services.photos import image_uploads
+from app.services.photos.images import convert_image
 from app.task_names import TaskName
 from tests.support.images import post_photo, upload_photo
 from tests.support.requests import get_json, list_items

@@ -20,9 +20,9 @@ from app.models import (
     User,
 )
 from app.models.enums import Gender, LikeState, PhotoModeration, Tier
-from app.services.identities import hash_identity
-from app.services.local_time import get_next_midnight
-from app.services.sessions import create_session
+from app.services.accounts.local_time import get_next_midnight
+from app.services.auth.identities import hash_identity
+from app.services.auth.sessions import create_session
 from tests.support.application import BASE_URL
 
 PHOTO_PREVIEW = "data:image/gif;base64,R0lGODlhAQABAAAAACwAAAAAAQABAAACAkwBADs="

@@ -2,7 +2,7 @@
 
 from app.models import User
 from app.schemas.moderation import ModeratedMember
-from app.services.ages import calculate_user_age
+from app.services.accounts.ages import calculate_user_age
 
 
 def build_moderated_member(user: User) -> ModeratedMember:

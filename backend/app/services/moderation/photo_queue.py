@@ -13,10 +13,10 @@ from app.schemas.moderation import PendingPhoto, PhotoDecisionRequest
 from app.services.moderation.audit_log import record_action
 from app.services.moderation.members import build_moderated_member
 from app.services.pagination import PageRequest, fetch_page
-from app.services.photo_listing import build_public_photo
-from app.services.photo_moderation import approve_photo, reject_photo
+from app.services.photos.photo_listing import build_public_photo
+from app.services.photos.photo_moderation import approve_photo, reject_photo
+from app.services.safety.visibility import CLOSED_STATUSES
 from app.services.user_lock import lock_owned_row
-from app.services.visibility import CLOSED_STATUSES
 from app.unit_of_work import UnitOfWork
 
 

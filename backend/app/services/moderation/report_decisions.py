@@ -17,8 +17,8 @@ from app.schemas.errors import ErrorCode
 from app.schemas.moderation import ReportDecisionRequest
 from app.services.moderation import sanctions
 from app.services.moderation.audit_log import record_action
-from app.services.photo_moderation import reject_photo
-from app.services.report_evidence import Evidence
+from app.services.photos.photo_moderation import reject_photo
+from app.services.safety.report_evidence import Evidence
 from app.unit_of_work import UnitOfWork
 
 

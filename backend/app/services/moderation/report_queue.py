@@ -14,12 +14,12 @@ from app.schemas.base import Page
 from app.schemas.moderation import EvidenceMessage, ModeratedMember, ReportDetail, ReportSummary
 from app.schemas.photo import PublicPhoto
 from app.schemas.translation import TranslatedText
-from app.services import storage
 from app.services.pagination import PageRequest, fetch_page
-from app.services.photo_listing import build_public_photo
-from app.services.report_evidence import Evidence, get_note_source, get_report_sources
-from app.services.scam_detection import contains_payment_details
-from app.services.translations import SourceText, request_translations
+from app.services.photos import storage
+from app.services.photos.photo_listing import build_public_photo
+from app.services.safety.report_evidence import Evidence, get_note_source, get_report_sources
+from app.services.safety.scam_detection import contains_payment_details
+from app.services.translation.translation_cache import SourceText, request_translations
 from app.unit_of_work import UnitOfWork
 
 EARLIER_REPORT_COUNT = 20

@@ -9,10 +9,10 @@ from app.clock import get_now
 from app.models import BannedIdentity, Notice, User
 from app.models.enums import NoticeKind, ReportReason, UserStatus
 from app.schemas.events import AccountUpdatedEvent
-from app.services.account_deletion import close_account
-from app.services.match_ending import emit_matches_hidden
+from app.services.accounts.account_deletion import close_account
+from app.services.chat.match_ending import emit_matches_hidden
+from app.services.safety.visibility import CLOSED_STATUSES
 from app.services.user_lock import lock_user
-from app.services.visibility import CLOSED_STATUSES
 from app.unit_of_work import UnitOfWork
 
 

@@ -10,13 +10,13 @@ from app.models.enums import ModerationAction, VerificationResult
 from app.schemas.base import Page
 from app.schemas.errors import ErrorCode
 from app.schemas.moderation import PendingVerification, VerificationDecisionRequest
-from app.services import storage
 from app.services.moderation.audit_log import record_action
 from app.services.moderation.members import build_moderated_member
 from app.services.pagination import PageRequest, fetch_page
-from app.services.photo_listing import list_approved_photos
+from app.services.photos import storage
+from app.services.photos.photo_listing import list_approved_photos
+from app.services.photos.verification import complete_attempt
 from app.services.user_lock import lock_owned_row
-from app.services.verification import complete_attempt
 from app.unit_of_work import UnitOfWork
 
 

@@ -1,0 +1,1 @@
+"""A member's own account and profile, and the profile that others see."""

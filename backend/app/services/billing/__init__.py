@@ -1,0 +1,1 @@
+"""Tiers, purchases, balances and Boosts."""

@@ -1,0 +1,1 @@
+"""Matches, messages and call dates."""

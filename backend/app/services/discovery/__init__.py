@@ -1,0 +1,1 @@
+"""The feed, Daily Picks, likes and passes."""

@@ -1,0 +1,1 @@
+"""Photos, their files and checks, and selfie verification."""

@@ -1,0 +1,1 @@
+"""Visibility, blocks, reports and scam detection."""

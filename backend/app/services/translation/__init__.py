@@ -1,0 +1,1 @@
+"""The translation cache and the worker that fills it."""
