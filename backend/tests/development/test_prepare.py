@@ -4,7 +4,15 @@ from sqlalchemy import func, select
 from app.models import User
 from dev.prepare import prepare_database
 from dev.seed.content import MEMBERS
+from dev.seed.photos import convert_demo_photo, list_demo_photo_paths
 from tests.support.requests import list_items
+
+
+@pytest.fixture(autouse=True)
+def reuse_one_converted_photo(monkeypatch):
+    """Converting all 147 portraits would take most of these tests' time."""
+    image = convert_demo_photo(list_demo_photo_paths("yuki")[0])
+    monkeypatch.setattr("dev.seed.members.convert_demo_photo", lambda _path: image)
 
 
 @pytest.fixture

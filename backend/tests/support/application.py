@@ -7,7 +7,7 @@ from urllib.parse import urlsplit
 
 import httpx
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import event, make_url, text
 
 from app.factory import create_app
 from app.models import Base
@@ -36,9 +36,11 @@ async def settings(tmp_path_factory):
     environment = DevSettings()
     default_redis_url = urlsplit(environment.redis_url)._replace(path="/15").geturl()
     async with create_temporary_database(environment.database_url, "same_moon_test") as url:
+        # The database is dropped afterwards, so a commit need not wait for the disk.
+        database_url = make_url(url).update_query_dict({"synchronous_commit": "off"})
         yield DevSettings(
             _env_file=None,
-            database_url=url,
+            database_url=database_url.render_as_string(hide_password=False),
             redis_url=os.environ.get("TEST_REDIS_URL", default_redis_url),
             media_directory=tmp_path_factory.mktemp("media"),
         )

@@ -6,12 +6,11 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import insert, update
+from sqlalchemy import insert
 
 from app.clock import get_now
 from app.models import (
     Allowance,
-    AuthSession,
     Like,
     Match,
     MatchParticipant,
@@ -61,6 +60,12 @@ def pop_columns(values, model):
     return {name: values.pop(name) for name in list(values) if name in model.__table__.columns}
 
 
+async def insert_rows(uow, model, rows):
+    """A Core insert with parameters takes a fraction of the time of an ORM flush."""
+    if rows:
+        await uow.session.execute(insert(model.__table__), rows)
+
+
 @pytest.fixture
 def create_member(app, settings, begin_uow):
     """Create an onboarded member. `overrides` are columns of User, Preferences or Allowance."""
@@ -79,18 +84,20 @@ def create_member(app, settings, begin_uow):
         allowance.setdefault("likes_reset_at", get_next_midnight(user["time_zone"], get_now()))
 
         user_id = user["id"]
+        photo = {
+            "user_id": user_id,
+            "moderation": PhotoModeration.APPROVED,
+            "preview": PHOTO_PREVIEW,
+        }
+        photos = [photo | {"order": order} for order in range(photo_count)]
         async with begin_uow() as uow:
-            await uow.session.execute(insert(User).values(user))
-            uow.session.add(Preferences(user_id=user_id, **preferences))
-            uow.session.add(Allowance(user_id=user_id, **allowance))
-            photo = {"moderation": PhotoModeration.APPROVED, "preview": PHOTO_PREVIEW}
-            uow.session.add_all(
-                Photo(user_id=user_id, order=order, **photo) for order in range(photo_count)
-            )
+            await insert_rows(uow, User, [user])
+            await insert_rows(uow, Preferences, [preferences | {"user_id": user_id}])
+            await insert_rows(uow, Allowance, [allowance | {"user_id": user_id}])
+            await insert_rows(uow, Photo, photos)
             token = await create_session(uow, user_id)
-            await uow.session.execute(
-                update(AuthSession).filter_by(user_id=user_id).values(push_token=push_token)
-            )
+            [auth_session] = uow.session.new
+            auth_session.push_token = push_token
         return Member(app, user_id=user_id, phone=user["phone"], token=token, push_token=push_token)
 
     return create_member
