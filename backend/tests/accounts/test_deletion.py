@@ -152,6 +152,18 @@ async def test_erasure_keeps_other_members(create_member_with_files, run_deletio
     assert (await other_member.get(other_member.photos[0]["url"])).status_code == 200
 
 
+async def test_report_within_12_hours_of_deletion_has_evidence(
+    create_member_with_files, run_deletion_tasks, report_member, moderator
+):
+    member = await create_member_with_files(photo_count=2)
+    await member.delete("/me")
+    await run_deletion_tasks(after=timedelta(hours=11))
+
+    report = await get_json(moderator, await report_member(member))
+
+    assert len(report["photos"]) == 2
+
+
 async def test_erased_member_can_be_reported_and_banned(
     create_member, create_match, run_deletion_tasks, report_member, moderator, sign_in_by_phone
 ):

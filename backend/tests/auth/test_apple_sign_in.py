@@ -37,6 +37,14 @@ async def test_replayed_token_is_refused(client):
     assert (response.status_code, response.json()["code"]) == (422, "invalid_apple_token")
 
 
+async def test_nonce_expires_within_ten_minutes(client, runtime):
+    nonce = (await client.post("/auth/apple/nonce")).json()["nonce"]
+
+    [key] = await runtime.redis.keys(f"*{nonce}")
+
+    assert 0 < await runtime.redis.ttl(key) <= 600
+
+
 async def test_invalid_token_is_refused(client):
     assert (await submit_token(client, "text")).json()["code"] == "invalid_apple_token"
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from app.clock import get_now
+from tests.support.images import upload_photo
 from tests.support.members import PHOTO_PREVIEW
 from tests.support.requests import get_json, list_every_page, purchase_product, send_like, send_pass
 
@@ -16,6 +17,19 @@ async def test_free_member_receives_only_count_and_previews(create_member):
         "nextCursor": None,
         "totalCount": 1,
     }
+
+
+async def test_preview_is_never_of_an_unapproved_photo(create_member, set_fakes):
+    viewer, sender = await create_member(), await create_member()
+    await set_fakes(photo_checker="pending")
+    await upload_photo(sender)
+    photo_ids = [photo["id"] for photo in (await get_json(sender, "/me"))["photos"]]
+    (await sender.put("/photos/order", json={"photoIds": photo_ids[::-1]})).raise_for_status()
+    await send_like(sender, viewer)
+
+    [like] = (await get_json(viewer, "/likes"))["items"]
+
+    assert like["preview"] == PHOTO_PREVIEW
 
 
 async def test_like_event_does_not_identify_sender(create_member, get_events):

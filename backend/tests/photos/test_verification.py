@@ -89,6 +89,12 @@ async def test_deleting_photo_clears_badge(verified_member):
     assert await get_status(verified_member) == "none"
 
 
+async def test_photo_removal_by_a_moderator_clears_badge(verified_member, sanction_member):
+    await sanction_member(verified_member, "remove_photo", photoId=verified_member.photos[0]["id"])
+
+    assert await get_status(verified_member) == "none"
+
+
 async def test_reordering_keeps_badge(verified_member):
     photo_ids = [photo["id"] for photo in reversed(verified_member.photos)]
 

@@ -46,6 +46,16 @@ async def test_report_closes_chat_for_reporter_only(reporter, reported, create_m
     assert await get_events(reported, "match:ended") == []
 
 
+async def test_reported_member_stays_hidden_after_dismissal(
+    reporter, reported, report_member, moderator
+):
+    report_url = await report_member(reported, reporter)
+
+    (await moderator.post(f"{report_url}/decision", json={"action": "dismiss"})).raise_for_status()
+
+    assert (await reporter.get(f"/profiles/{reported.id}")).status_code == 404
+
+
 async def test_reporting_oneself_is_refused(reporter):
     response = await post_report(reporter, reporter)
 
