@@ -28,19 +28,19 @@ const DevFrame = ({ children }) => {
   const direction = useIsRightToLeft() ? 'rtl' : 'ltr';
   const isSignedOut = useSelector(selectSessionStatus) === 'signedOut';
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH && Platform.OS === 'web';
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   useEffect(() => {
-    if (Platform.OS !== 'web') DevSettings.addMenuItem('Dev panel', () => setIsSheetOpen(true));
+    if (Platform.OS !== 'web') DevSettings.addMenuItem('Dev panel', () => setIsSheetVisible(true));
   }, []);
 
-  const handleClose = () => setIsSheetOpen(false);
+  const handleClose = () => setIsSheetVisible(false);
 
   return (
     <View style={styles.fill}>
       <View dir={direction} style={styles.app}>
         {children}
-        <Sheet isVisible={isSheetOpen} title="Dev panel" onClose={handleClose}>
+        <Sheet isVisible={isSheetVisible} title="Dev panel" onClose={handleClose}>
           <DevPanel onSignIn={handleClose} />
         </Sheet>
       </View>
@@ -58,7 +58,7 @@ const DevFrame = ({ children }) => {
           aria-label="Dev panel"
           icon="construct"
           variant="overlay"
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
           style={[styles.openButton, { top: insets.top + 12 }]}
         />
       )}

@@ -25,18 +25,23 @@ export const getLanguageName = (language) => getNames().languages[language];
 
 export const getNativeLanguageName = (language) => nativeNames.languages[language];
 
-const searchCatalog = (listName, query, getSortName) => {
+const searchCatalog = (listName, query, getSortName, getKeyword) => {
   const { compare } = new Intl.Collator(i18n.language);
   const nameTables = [getNames(), getNames(DEFAULT_LANGUAGE), nativeNames, alternativeNames];
-  const listNames = (code) => nameTables.flatMap((table) => table[listName][code] ?? []);
+  const listNames = (code) =>
+    [...nameTables.map((table) => table[listName][code]), getKeyword?.(code)].filter(Boolean);
 
   return catalog[listName]
     .filter((code) => matchesSearchQuery(listNames(code), query))
     .sort((first, second) => compare(getSortName(first), getSortName(second)));
 };
 
-/** Returns the sorted country codes whose localized, English or native name contains `query`. */
-export const searchCountries = (query) => searchCatalog('countries', query, getCountryName);
+/**
+ * Returns the sorted country codes whose localized, English or native name, or optional
+ * `getKeyword(country)`, contains `query`.
+ */
+export const searchCountries = (query, getKeyword) =>
+  searchCatalog('countries', query, getCountryName, getKeyword);
 
 /** Returns the sorted language codes whose localized, English or native name contains `query`. */
 export const searchLanguages = (query) => searchCatalog('languages', query, getNativeLanguageName);

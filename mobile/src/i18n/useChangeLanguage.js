@@ -5,7 +5,7 @@ import useRequestFeedback from '../components/layout/hooks/useRequestFeedback';
 import { setAppLanguage } from '../state/settingsSlice';
 
 /**
- * Returns `changeLanguage(language)`, which resolves to whether the language changed.
+ * Returns `changeLanguage(language)`.
  * For a member with a profile it saves the language first, so that translations follow it.
  */
 const useChangeLanguage = () => {
@@ -15,9 +15,8 @@ const useChangeLanguage = () => {
   const [updateAccount] = useUpdateAccountMutation();
 
   return async (language) => {
-    if (hasProfile && !(await awaitRequest(updateAccount({ language })))) return false;
+    if (hasProfile && !(await awaitRequest(updateAccount({ language })))) return;
     dispatch(setAppLanguage(language));
-    return true;
   };
 };
 

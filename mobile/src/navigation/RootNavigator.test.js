@@ -1,9 +1,11 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { setNetworkConnected } from '../../testing/device';
 import { buildAccount } from '../../testing/factories';
 import { buildToken, fakeServer } from '../../testing/fakeServer';
 import { pressButton } from '../../testing/interactions';
-import { createTestStore } from '../../testing/renderWithProviders';
+import { createTestStore } from '../../testing/testStore';
 import AppProviders from '../context/AppProviders';
 import { startSession } from '../state/sessionThunks';
 import RootNavigator from './RootNavigator';
@@ -41,6 +43,16 @@ test('a member with a profile starts on the Feed tab', async () => {
   await renderApp(buildAccount());
 
   expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+});
+
+test('losing the connection is announced to screen readers', async () => {
+  await renderApp(buildAccount());
+
+  await setNetworkConnected(false);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'You’re offline. Likes and messages will send later.',
+  );
 });
 
 test('a refused token returns to Welcome', async () => {

@@ -1,28 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import useRefusedLikeListener from '../components/feed/hooks/useRefusedLikeListener';
+import useOfflineAnnouncement from '../components/layout/hooks/useOfflineAnnouncement';
 import useMatchListener from '../components/match/hooks/useMatchListener';
 import useNotificationRouting from '../components/notifications/hooks/useNotificationRouting';
 import usePushRegistration from '../components/notifications/hooks/usePushRegistration';
-import PreferencesScreen from '../components/preferences/PreferencesScreen';
 import useAccountNotices from '../components/safety/hooks/useAccountNotices';
 import useTimeZoneOffer from '../components/settings/hooks/useTimeZoneOffer';
 import { ReportProvider } from '../context/ReportContext';
 import useAccountLanguage from '../i18n/useAccountLanguage';
-import accountScreens from './accountScreens';
-import conversationScreens from './conversationScreens';
-import discoveryScreens from './discoveryScreens';
-import TabNavigator from './TabNavigator';
+import SIGNED_IN_SCREENS from './signedInScreens';
 
 const Stack = createNativeStackNavigator();
-
-const SCREENS = [
-  { name: 'Tabs', component: TabNavigator },
-  { name: 'Preferences', component: PreferencesScreen },
-  ...discoveryScreens,
-  ...conversationScreens,
-  ...accountScreens,
-];
 
 /** The screens and app-wide listeners of a member who has a profile. */
 const SignedInNavigator = () => {
@@ -31,13 +20,14 @@ const SignedInNavigator = () => {
   useRefusedLikeListener();
   useAccountNotices();
   useNotificationRouting();
+  useOfflineAnnouncement();
   usePushRegistration();
   useTimeZoneOffer();
 
   return (
     <ReportProvider>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {SCREENS.map((screen) => (
+        {SIGNED_IN_SCREENS.map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>

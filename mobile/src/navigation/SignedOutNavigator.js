@@ -12,18 +12,17 @@ const Stack = createNativeStackNavigator();
 const SignedOutNavigator = () => {
   const banNotice = useSelector(selectBanNotice);
 
-  if (banNotice) {
-    return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="BanNotice" component={BanNoticeScreen} initialParams={banNotice} />
-      </Stack.Navigator>
-    );
-  }
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="Phone" component={PhoneScreen} />
-      <Stack.Screen name="Code" component={CodeScreen} />
+      {banNotice ? (
+        <Stack.Screen name="BanNotice" component={BanNoticeScreen} initialParams={banNotice} />
+      ) : (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Phone" component={PhoneScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 };

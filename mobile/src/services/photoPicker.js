@@ -7,8 +7,12 @@ const JPEG_QUALITY = 0.9;
 
 const downscaleAsset = async ({ uri, width, height }) => {
   const size = width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS };
-  const image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.resize(size).renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Otherwise the native bitmaps stay in memory until a garbage collection.
+  context.release();
+  image.release();
   return result.uri;
 };
 

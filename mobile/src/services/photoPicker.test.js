@@ -4,8 +4,8 @@ import photoPicker from './photoPicker';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => {
-  const image = { saveAsync: async () => ({ uri: 'file:///resized.jpg' }) };
-  const context = { resize: () => context, renderAsync: async () => image };
+  const image = { saveAsync: async () => ({ uri: 'file:///resized.jpg' }), release: jest.fn() };
+  const context = { resize: () => context, renderAsync: async () => image, release: jest.fn() };
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
 });
 

@@ -76,7 +76,7 @@ const darkColors = {
 
 const sharedTokens = {
   gradient: ['#1d1647', '#4b3399', '#b83a78', '#d6305c'],
-  photoScrim: ['rgba(17, 10, 20, 0)', 'rgba(17, 10, 20, 0.55)', 'rgba(17, 10, 20, 0.88)'],
+  photoScrim: ['rgba(17, 10, 20, 0)', 'rgba(17, 10, 20, 0.58)', 'rgba(17, 10, 20, 0.88)'],
   typography: {
     hero: { fontSize: 40, lineHeight: 50, fontWeight: '800' },
     display: { fontSize: 28, lineHeight: 36, fontWeight: '800' },
@@ -91,7 +91,7 @@ const sharedTokens = {
     chip: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
     caption: { fontSize: 12, lineHeight: 17, fontWeight: '400' },
     captionStrong: { fontSize: 12, lineHeight: 17, fontWeight: '600' },
-    label: { fontSize: 12, lineHeight: 17, fontWeight: '700', textTransform: 'uppercase' },
+    label: { fontSize: 12, lineHeight: 17, fontWeight: '700' },
   },
   radii: { card: 24, bubble: 18, bubbleTail: 4, button: 16, row: 16, input: 14, full: 999 },
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 },

@@ -20,6 +20,19 @@ export const matchesSearchQuery = (names, query) => {
 /** Keeps `text`, such as a phone number or a signed value, in order inside right-to-left text. */
 export const isolateLeftToRight = (text) => `\u2066${text}\u2069`;
 
+const RIGHT_TO_LEFT_LETTER_PATTERN = /[\u0590-\u08ff]/;
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
+
+/**
+ * Makes a renderer that takes the paragraph direction from the first letter of `text` use
+ * `direction`, 'ltr' or 'rtl', instead.
+ */
+export const markParagraphDirection = (text, direction) => {
+  const firstLetter = text.match(/\p{L}/u)?.[0] ?? '';
+  const detectedDirection = RIGHT_TO_LEFT_LETTER_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
+  return detectedDirection === direction ? text : DIRECTION_MARKS[direction] + text;
+};
+
 // The zero of each digit set on the keyboards of the app's languages.
 const ZERO_CODE_POINTS = Array.from('0٠۰०০๐０', (zero) => zero.codePointAt(0));
 

@@ -1,4 +1,4 @@
-import { countCodePoints, extractDigits } from './text';
+import { countCodePoints, extractDigits, markParagraphDirection } from './text';
 
 test('an emoji counts as one code point', () => {
   expect(countCodePoints('🌷'.repeat(200))).toBe(200);
@@ -10,3 +10,13 @@ test.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '१२३४५६', '১২৩৪�
     expect(extractDigits(text)).toBe('123456');
   },
 );
+
+test.each([
+  ['ليلى reads it in Arabic.', 'ltr', '\u200e'],
+  ['Yuki تقرأ باليابانية.', 'rtl', '\u200f'],
+  ['25 – 38', 'rtl', '\u200f'],
+  ['2 likes', 'ltr', ''],
+  ['🇯🇵 اليابان', 'rtl', ''],
+])('the paragraph "%s" gets the direction %s', (text, direction, expectedMark) => {
+  expect(markParagraphDirection(text, direction)).toBe(expectedMark + text);
+});

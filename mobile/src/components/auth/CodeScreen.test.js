@@ -29,6 +29,15 @@ test('a code typed in Arabic-Indic digits is sent in ASCII digits', async () => 
   expect(fakeServer.getRequests(VERIFY_ROUTE)[0].body).toEqual({ phone: PHONE, code: '123456' });
 });
 
+test('a pasted code replaces the digits that were typed before it', async () => {
+  await renderCodeScreen();
+
+  await enterText('Six-digit code', '12');
+  await enterText('Six-digit code', '12123 456');
+
+  expect(fakeServer.getRequestBodies(VERIFY_ROUTE)).toEqual([{ phone: PHONE, code: '123456' }]);
+});
+
 test('a wrong code is explained and cleared for the next try', async () => {
   fakeServer.refuse(VERIFY_ROUTE, 422, { code: 'invalid_code' });
   await renderCodeScreen();

@@ -21,6 +21,15 @@ test('a national number gets the calling code of the chosen country', async () =
   await waitFor(() => expect(getCurrentRoute().params).toEqual({ phone: '+4915123456789' }));
 });
 
+test('a country is found by its calling code', async () => {
+  await renderPhoneScreen();
+
+  await pressButton(/^Country/);
+  await enterText('Search countries', '+49');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Germany/);
+});
+
 test('an incomplete number is refused without a request', async () => {
   await renderPhoneScreen();
 

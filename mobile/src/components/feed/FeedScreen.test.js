@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -25,12 +25,10 @@ const FeedWithListener = ({ onRender = () => {} }) => {
 
 const findTopCard = (name) => screen.findByRole('button', { name: `View profile: ${name}, 28` });
 
-const typeComment = async (comment) => {
+const enterComment = async (comment) => {
   await pressButton('Like with a comment');
   await enterText('Your comment', comment);
 };
-
-const getRequestBodies = (route) => fakeServer.getRequests(route).map(({ body }) => body);
 
 const dragCard = ({ userId }, translationX, state = State.END) =>
   act(async () =>
@@ -87,7 +85,9 @@ describe('dragging', () => {
     await dragCard(YUKI, translationX);
 
     await findTopCard('Hana');
-    await waitFor(() => expect(getRequestBodies(route)).toMatchObject([{ toUserId: YUKI.userId }]));
+    await waitFor(() =>
+      expect(fakeServer.getRequestBodies(route)).toMatchObject([{ toUserId: YUKI.userId }]),
+    );
   });
 
   test('keeps the card when the system cancels the gesture', async () => {
@@ -106,7 +106,7 @@ test('a second press answers the next card while the first one is still leaving'
   await pressButton('Like');
 
   await waitFor(() =>
-    expect(getRequestBodies('POST /likes')).toMatchObject([{ toUserId: HANA.userId }]),
+    expect(fakeServer.getRequestBodies('POST /likes')).toMatchObject([{ toUserId: HANA.userId }]),
   );
 });
 
@@ -139,12 +139,12 @@ describe('limits', () => {
 
     await pressButton(buttonName);
 
-    await waitFor(() => expect(getRequestBodies('POST /likes')).toHaveLength(1));
+    await waitFor(() => expect(fakeServer.getRequestBodies('POST /likes')).toHaveLength(1));
   });
 
   test('the card and the typed comment stay when the Store opens', async () => {
     await renderFeed({ allowance: { likesRemaining: 0 } });
-    await typeComment('Lovely mountains!');
+    await enterComment('Lovely mountains!');
     await pressButton('Send like');
 
     act(() => navigationRef.goBack());
@@ -176,7 +176,7 @@ describe('a queued like that the server refuses', () => {
   test('returns its card, and the next like sends its comment', async () => {
     fakeServer.refuse('POST /likes', 403, { code: 'forbidden' });
     await renderFeed();
-    await typeComment('Lovely mountains!');
+    await enterComment('Lovely mountains!');
     await pressButton('Send like');
     await screen.findByText(/^Your like for Yuki wasn’t sent/);
     await findTopCard('Yuki');
@@ -184,7 +184,7 @@ describe('a queued like that the server refuses', () => {
     await pressButton('Like');
 
     await waitFor(() =>
-      expect(getRequestBodies('POST /likes')[1].comment).toBe('Lovely mountains!'),
+      expect(fakeServer.getRequestBodies('POST /likes')[1].comment).toBe('Lovely mountains!'),
     );
   });
 });
@@ -196,14 +196,14 @@ describe('the comment sheet', () => {
   ])('with %i emoji has a Send button with disabled=%s', async (emojiCount, disabled) => {
     await renderFeed();
 
-    await typeComment('🌷'.repeat(emojiCount));
+    await enterComment('🌷'.repeat(emojiCount));
 
     expect(screen.getByRole('button', { name: 'Send like', disabled })).toBeOnTheScreen();
   });
 
   test('asks before it discards typed text', async () => {
     await renderFeed();
-    await typeComment('Lovely');
+    await enterComment('Lovely');
 
     await pressButton('Close');
 
@@ -217,7 +217,7 @@ test('the empty feed links to Preferences', async () => {
     routeNames: ['Preferences'],
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Preferences' }));
+  await pressButton('Open Preferences');
 
   expect(getCurrentRoute().name).toBe('Preferences');
 });
@@ -225,10 +225,10 @@ test('the empty feed links to Preferences', async () => {
 test('Retry loads the feed after an error', async () => {
   fakeServer.refuse('GET /feed', 500, { code: 'internal_error' });
   await renderWithProviders(<FeedScreen />);
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  await screen.findByRole('button', { name: 'Retry' });
   fakeServer.respond('GET /feed', { items: [YUKI], nextCursor: null });
 
-  fireEvent.press(retryButton);
+  await pressButton('Retry');
 
   expect(await findTopCard('Yuki')).toBeOnTheScreen();
 });

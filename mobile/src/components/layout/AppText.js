@@ -1,7 +1,8 @@
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import useIsRightToLeft from '../../i18n/useIsRightToLeft';
 import { useTheme } from '../../theme';
+import { markParagraphDirection } from '../../utils/text';
 
 const MAX_FONT_SCALE = 2;
 const MAX_FONT_SCALE_BY_VARIANT = { hero: 1.3, display: 1.5 };
@@ -16,10 +17,14 @@ const AppText = ({
   isCentered = false,
   isUserContent = false,
   style,
+  children,
   ...textProps
 }) => {
   const { colors, typography } = useTheme();
   const interfaceDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
+  // Android ignores `writingDirection`, so a leading name in another script reorders the sentence.
+  const needsDirectionMark =
+    Platform.OS === 'android' && !isUserContent && typeof children === 'string';
 
   return (
     <Text
@@ -31,7 +36,9 @@ const AppText = ({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {needsDirectionMark ? markParagraphDirection(children, interfaceDirection) : children}
+    </Text>
   );
 };
 

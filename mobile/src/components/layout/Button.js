@@ -1,20 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
+import VARIANT_COLORS from '../../theme/variantColors';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
-
-const VARIANT_COLORS = {
-  primary: { background: 'accent', foreground: 'onFill' },
-  premium: { background: 'premium', foreground: 'onFill' },
-  premiumTinted: { background: 'premiumTint', foreground: 'premiumText' },
-  neutral: { background: 'inputBackground', foreground: 'text' },
-  tinted: { background: 'accentTint', foreground: 'accentText' },
-  danger: { background: 'dangerFill', foreground: 'onFill' },
-  onGradient: { background: 'onFill', foreground: 'accentOnWhite' },
-  text: { background: 'transparent', foreground: 'accentText' },
-};
 
 /** `labelColor` is a key of `theme.colors` that overrides the variant's foreground. */
 const Button = ({

@@ -1,22 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
+import VARIANT_COLORS from '../../theme/variantColors';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
-
-const VARIANT_COLORS = {
-  neutral: { background: 'inputBackground', foreground: 'text' },
-  surface: { background: 'surface', foreground: 'text' },
-  tinted: { background: 'accentTint', foreground: 'accentText' },
-  primary: { background: 'accent', foreground: 'onFill' },
-  premium: { background: 'premium', foreground: 'onFill' },
-  premiumTinted: { background: 'premiumTint', foreground: 'premiumText' },
-  success: { background: 'successTint', foreground: 'success' },
-  warning: { background: 'warningTint', foreground: 'warning' },
-  overlay: { background: 'photoOverlay', foreground: 'onFill' },
-  onGradient: { background: 'onFillTint', foreground: 'onFill' },
-};
 
 /** With `onPress`, the chip is a button whose touch target is taller than its outline. */
 const Chip = ({
@@ -79,5 +67,10 @@ const createStyles = ({ radii, sizes, spacing }) =>
     },
     large: { minHeight: 38, paddingHorizontal: 15 },
     label: { flexShrink: 1 },
-    touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+    touchTarget: {
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      maxWidth: '100%',
+      justifyContent: 'center',
+    },
   });

@@ -7,7 +7,7 @@ import { useStyles } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
 import useAnnouncement from './hooks/useAnnouncement';
-import Icon from './Icon';
+import IconCircle from './IconCircle';
 import Overlay from './Overlay';
 
 /** The dialog behind `useConfirm`. With `isNotice` it has no cancel button. */
@@ -35,9 +35,12 @@ const Dialog = ({
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {icon && (
-              <View style={styles.iconCircle}>
-                <Icon name={icon} size={28} color={isDestructive ? 'danger' : 'accentIcon'} />
-              </View>
+              <IconCircle
+                icon={icon}
+                diameter={60}
+                color={isDestructive ? 'danger' : 'accentIcon'}
+                style={styles.icon}
+              />
             )}
             <AppText role="heading" variant="title" isCentered>
               {title}
@@ -90,14 +93,5 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       ...shadows.floating,
     },
     content: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
-    iconCircle: {
-      width: 60,
-      height: 60,
-      alignSelf: 'center',
-      alignItems: 'center',
-      justifyContent: 'center',
-      marginBottom: spacing.xs,
-      borderRadius: radii.full,
-      backgroundColor: colors.accentTint,
-    },
+    icon: { alignSelf: 'center' },
   });

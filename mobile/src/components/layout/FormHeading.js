@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme';
 import AppText from './AppText';
 import useIsCompactLayout from './hooks/useIsCompactLayout';
-import Icon from './Icon';
+import IconCircle from './IconCircle';
 
 /** The question at the top of a one-question screen. A short screen leaves out `icon`. */
 const FormHeading = ({ icon, title, subtitle }) => {
@@ -12,11 +12,7 @@ const FormHeading = ({ icon, title, subtitle }) => {
 
   return (
     <View style={styles.heading}>
-      {icon && !isCompact && (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={26} color="accentIcon" />
-        </View>
-      )}
+      {icon && !isCompact && <IconCircle icon={icon} diameter={52} />}
       <AppText role="heading" variant="display">
         {title}
       </AppText>
@@ -27,16 +23,7 @@ const FormHeading = ({ icon, title, subtitle }) => {
 
 export default FormHeading;
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ spacing }) =>
   StyleSheet.create({
     heading: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
-    iconCircle: {
-      width: 52,
-      height: 52,
-      alignItems: 'center',
-      justifyContent: 'center',
-      marginBottom: spacing.xs,
-      borderRadius: radii.full,
-      backgroundColor: colors.accentTint,
-    },
   });

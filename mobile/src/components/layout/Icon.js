@@ -8,7 +8,7 @@ import { useTheme } from '../../theme';
 const DIRECTIONAL_NAME_PATTERN = /^((chevron|arrow)-(back|forward|undo|redo)|send|log-out|open)/;
 
 /** A decorative icon. `color` is a key of `theme.colors`. */
-const Icon = ({ name, size = 20, color = 'text', style }) => {
+const Icon = ({ name, size = 20, color = 'text' }) => {
   const { colors } = useTheme();
   const isMirrored = useIsRightToLeft() && DIRECTIONAL_NAME_PATTERN.test(name);
 
@@ -18,7 +18,7 @@ const Icon = ({ name, size = 20, color = 'text', style }) => {
       name={name}
       size={size}
       color={colors[color]}
-      style={[isMirrored && styles.mirrored, style]}
+      style={isMirrored && styles.mirrored}
     />
   );
 };

@@ -37,6 +37,11 @@ export default LegalLinks;
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-    link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
+    link: {
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.sm,
+    },
     label: { textDecorationLine: 'underline' },
   });

@@ -15,7 +15,7 @@ const OfflineBanner = ({ message, style }) => {
   if (!isOffline) return null;
 
   return (
-    <View accessible role="status" aria-live="polite" style={[styles.banner, style]}>
+    <View accessible role="status" style={[styles.banner, style]}>
       <Icon name="cloud-offline-outline" color="inverseText" />
       <AppText variant="small" color="inverseText" style={styles.message}>
         {message ?? t('common.offline')}

@@ -10,14 +10,14 @@ import ErrorState from './ErrorState';
 import SkeletonGroup from './SkeletonGroup';
 
 /** The items of an infinite `query`, with its loading, error and empty states. */
-const PagedList = ({ query, emptyState, skeletonRowHeight, ...listProps }) => {
+const PagedList = ({ query, emptyState, ...listProps }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { items, isLoading, isFetching, error, refetch, fetchNextPage, hasNextPage } =
     usePagedList(query);
 
   if (isLoading) {
-    return <SkeletonGroup rowCount={4} rowHeight={skeletonRowHeight} style={styles.content} />;
+    return <SkeletonGroup rowCount={4} style={styles.content} />;
   }
   if (items.length === 0 && error) {
     return <ErrorState error={error} onRetry={refetch} isBusy={isFetching} />;
@@ -32,7 +32,7 @@ const PagedList = ({ query, emptyState, skeletonRowHeight, ...listProps }) => {
       onAction={() => refetch()}
     />
   ) : (
-    hasNextPage && <SkeletonGroup rowCount={1} rowHeight={skeletonRowHeight} />
+    hasNextPage && <SkeletonGroup rowCount={1} />
   );
 
   return (

@@ -7,13 +7,11 @@ import { getAuthorizationHeaders } from '../../api/client';
 import { useServices } from '../../context/ServicesContext';
 import { selectIsOffline } from '../../state/connectionSlice';
 import { useStyles } from '../../theme';
+import { resolvePhotoUrl } from '../../utils/photos';
 
 // Faces are usually in the upper part of a portrait.
 const CROP_POSITION = { top: '25%', left: '50%' };
 const FADE_DURATION_MS = 180;
-
-/** Makes the API's relative `url` absolute, and leaves any other URI unchanged. */
-export const resolvePhotoUrl = (url, apiUrl) => (url.startsWith('/') ? `${apiUrl}${url}` : url);
 
 /**
  * A member's photo. Without `label` it is decorative. `requiresAuthorization` sends the session

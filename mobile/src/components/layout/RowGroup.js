@@ -6,11 +6,11 @@ import Card from './Card';
 import Divider from './Divider';
 
 /** A card of `ListRow`, `SwitchRow` or `OptionRow` children with dividers between them. */
-const RowGroup = ({ children, style, ...viewProps }) => {
+const RowGroup = ({ children, ...viewProps }) => {
   const styles = useStyles(createStyles);
 
   return (
-    <Card style={[styles.group, style]} {...viewProps}>
+    <Card style={styles.group} {...viewProps}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -38,13 +38,13 @@ const Screen = ({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const frameStyle = [styles.screen, { paddingBottom: bottomInset }];
 
-  const top = (
-    <View style={[styles.top, { paddingTop: insets.top }]}>
+  const headerArea = (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
       {header}
       <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />
     </View>
   );
-  const bottom = footer && (
+  const footerArea = footer && (
     <View onLayout={handleFooterLayout} style={styles.footer}>
       {footer}
     </View>
@@ -53,7 +53,7 @@ const Screen = ({
   if (isScrollable) {
     return (
       <View style={frameStyle}>
-        {top}
+        {headerArea}
         <KeyboardAwareScrollView
           bottomOffset={footerSize.height + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
@@ -62,16 +62,16 @@ const Screen = ({
         >
           {children}
         </KeyboardAwareScrollView>
-        <KeyboardStickyView offset={{ opened: bottomInset }}>{bottom}</KeyboardStickyView>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>{footerArea}</KeyboardStickyView>
       </View>
     );
   }
   return (
     <View style={frameStyle}>
       <KeyboardAvoidingView behavior="padding" enabled={hasInput} style={styles.fill}>
-        {top}
+        {headerArea}
         <View style={[styles.fill, isPadded && styles.padded, contentStyle]}>{children}</View>
-        {bottom}
+        {footerArea}
       </KeyboardAvoidingView>
     </View>
   );
@@ -83,7 +83,7 @@ const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.screenBackground },
     fill: { flex: 1 },
-    top: { zIndex: 1 },
+    header: { zIndex: 1 },
     padded: { paddingHorizontal: spacing.gutter },
     scrollContent: {
       flexGrow: 1,

@@ -7,7 +7,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** A back button and a centered title; with `isLarge`, a tab's large title and `subtitle`. */
-const ScreenHeader = ({ title, subtitle, trailing, isLarge = false, onBack }) => {
+const ScreenHeader = ({ title, subtitle, trailing, isLarge = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -30,7 +30,7 @@ const ScreenHeader = ({ title, subtitle, trailing, isLarge = false, onBack }) =>
       <IconButton
         icon="chevron-back"
         label={t('common.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <View style={styles.title}>
         {Boolean(title) && (

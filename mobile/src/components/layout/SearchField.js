@@ -5,7 +5,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
-const SearchField = ({ label, value, onChangeText, ...fieldProps }) => {
+const SearchField = ({ label, value, onChangeText }) => {
   const { t } = useTranslation();
 
   return (
@@ -33,7 +33,6 @@ const SearchField = ({ label, value, onChangeText, ...fieldProps }) => {
           />
         )
       }
-      {...fieldProps}
     />
   );
 };

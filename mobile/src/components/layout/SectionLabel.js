@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
+import UpperCaseLabel from './UpperCaseLabel';
 
 /** An upper-case heading. `trailing` is rendered at the end of its row. */
-const SectionLabel = ({ children, trailing, style }) => (
-  <View style={[styles.row, style]}>
-    <AppText role="heading" variant="label" color="textMuted" style={styles.label}>
+const SectionLabel = ({ children, trailing }) => (
+  <View style={styles.row}>
+    <UpperCaseLabel role="heading" aria-label={children} style={styles.label}>
       {children}
-    </AppText>
+    </UpperCaseLabel>
     {trailing}
   </View>
 );

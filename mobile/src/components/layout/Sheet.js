@@ -21,7 +21,7 @@ const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
 
-const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, hasList, children }) => {
+const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, isFullHeight, children }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -36,7 +36,9 @@ const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, hasList, ch
     KeyboardController.dismiss();
   }, [isVisible]);
 
-  const handleClose = () => onClose();
+  const handleClose = () => {
+    if (isVisible) onClose();
+  };
 
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
@@ -67,7 +69,8 @@ const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, hasList, ch
         <Animated.View
           style={[
             styles.sheet,
-            hasList && styles.fill,
+            isFullHeight && styles.fill,
+            !isVisible && styles.closing,
             { paddingBottom: insets.bottom },
             sheetStyle,
           ]}
@@ -94,7 +97,7 @@ const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, hasList, ch
               )}
             </View>
           </GestureDetector>
-          {hasList ? (
+          {isFullHeight ? (
             <View style={[styles.content, styles.fill]}>{children}</View>
           ) : (
             <ScrollView
@@ -114,7 +117,7 @@ const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, hasList, ch
 
 /**
  * A bottom sheet. `onClose` is a request: the sheet stays open until `isVisible` is false.
- * Its content scrolls; with `hasList` it fills the screen's height and the content scrolls itself.
+ * Its content scrolls; with `isFullHeight` the sheet fills the screen and adds no scroll view.
  */
 const Sheet = ({ isVisible, ...sheetProps }) => {
   const [isMounted, setIsMounted] = useState(isVisible);
@@ -142,6 +145,8 @@ const createStyles = ({ colors, radii, spacing }) =>
       backgroundColor: colors.surface,
     },
     fill: { flex: 1 },
+    // A second tap during the transition would repeat the action that closed the sheet.
+    closing: { pointerEvents: 'none' },
     header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
     handle: {
       width: 40,

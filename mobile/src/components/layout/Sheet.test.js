@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import Button from './Button';
 import Sheet from './Sheet';
 
 const dragSheet = async (translationY) => {
@@ -25,4 +26,16 @@ test('a closed sheet is removed after its transition', async () => {
   await rerenderAsync(<Sheet isVisible={false} title="Options" />);
 
   await waitFor(() => expect(screen.queryByText('Options')).toBeNull());
+});
+
+test('a closing sheet ignores presses', async () => {
+  const handlePress = jest.fn();
+  const footer = <Button label="Continue" onPress={handlePress} />;
+  const { rerenderAsync } = await renderWithProviders(<Sheet isVisible footer={footer} />);
+  const button = screen.getByRole('button', { name: 'Continue' });
+
+  await rerenderAsync(<Sheet isVisible={false} footer={footer} />);
+  await fireEventAsync.press(button);
+
+  expect(handlePress).not.toHaveBeenCalled();
 });

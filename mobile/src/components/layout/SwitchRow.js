@@ -5,17 +5,17 @@ import useIsRightToLeft from '../../i18n/useIsRightToLeft';
 import { useStyles } from '../../theme';
 import ListRow from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
-const SwitchIndicator = ({ isOn }) => {
+const SwitchIndicator = ({ isChecked }) => {
   const styles = useStyles(createStyles);
-  const travel = useIsRightToLeft() ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const thumbOffset = useIsRightToLeft() ? -THUMB_OFFSET : THUMB_OFFSET;
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? travel : 0, { duration: 160 }) }],
+    transform: [{ translateX: withTiming(isChecked ? thumbOffset : 0, { duration: 160 }) }],
   }));
 
   return (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
+    <View style={[styles.track, isChecked && styles.activeTrack]}>
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
@@ -27,7 +27,7 @@ const SwitchRow = ({ value, onValueChange, ...rowProps }) => (
     role="switch"
     aria-checked={value}
     onPress={() => onValueChange(!value)}
-    trailing={<SwitchIndicator isOn={value} />}
+    trailing={<SwitchIndicator isChecked={value} />}
     {...rowProps}
   />
 );

@@ -7,6 +7,7 @@ import { useStyles, useTheme } from '../../theme';
 import { countCodePoints } from '../../utils/text';
 import AppText from './AppText';
 import FieldError from './FieldError';
+import UpperCaseLabel from './UpperCaseLabel';
 
 /**
  * A labelled input. `maxCodePoints` adds a counter and an error, and never truncates the text.
@@ -23,8 +24,6 @@ const TextField = ({
   trailing,
   multiline = false,
   isOnScreenBackground = false,
-  onFocus,
-  onBlur,
   style,
   inputStyle,
   ...inputProps
@@ -40,23 +39,9 @@ const TextField = ({
   const isTooLong = codePointCount > maxCodePoints;
   const errorMessage = isTooLong ? t('common.textTooLong', { max: maxCodePoints }) : error;
 
-  const handleFocus = (event) => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
-
-  const handleBlur = (event) => {
-    setIsFocused(false);
-    onBlur?.(event);
-  };
-
   return (
     <View style={[styles.field, style]}>
-      {!isLabelHidden && (
-        <AppText aria-hidden variant="label" color="textMuted">
-          {label}
-        </AppText>
-      )}
+      {!isLabelHidden && <UpperCaseLabel aria-hidden>{label}</UpperCaseLabel>}
       <View
         style={[
           styles.frame,
@@ -73,8 +58,8 @@ const TextField = ({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accentIcon}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, { textAlign }, multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />

@@ -21,7 +21,7 @@ const QUEUES = {
 const ModerationScreen = () => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [selectedName, setSelectedName] = useState('reports');
+  const [selectedQueueName, setSelectedQueueName] = useState('reports');
 
   return (
     <OnlineScreen title={t('moderation.title')} isPadded={false}>
@@ -35,16 +35,16 @@ const ModerationScreen = () => {
             <Chip
               key={name}
               role="tab"
-              aria-selected={name === selectedName}
+              aria-selected={name === selectedQueueName}
               label={t(`moderation.queues.${name}`)}
-              variant={name === selectedName ? 'primary' : 'surface'}
+              variant={name === selectedQueueName ? 'primary' : 'surface'}
               isLarge
-              onPress={() => setSelectedName(name)}
+              onPress={() => setSelectedQueueName(name)}
             />
           ))}
         </ScrollView>
       </View>
-      <QueueList key={selectedName} {...QUEUES[selectedName]} />
+      <QueueList key={selectedQueueName} {...QUEUES[selectedQueueName]} />
     </OnlineScreen>
   );
 };

@@ -36,8 +36,6 @@ const buildReport = (overrides) => ({
   ...overrides,
 });
 
-const getRequestBodies = (route) => fakeServer.getRequests(route).map(({ body }) => body);
-
 describe('queues', () => {
   const renderQueue = async (tabName, items) => {
     fakeServer.respond('GET /moderation/reports', { items: [], nextCursor: null });
@@ -60,7 +58,9 @@ describe('queues', () => {
     await pressButton('Reject');
     await pressButton('No visible face');
 
-    expect(getRequestBodies(route)).toEqual([{ approved: false, rejectReason: 'no_face' }]);
+    expect(fakeServer.getRequestBodies(route)).toEqual([
+      { approved: false, rejectReason: 'no_face' },
+    ]);
   });
 
   test('a photo that another moderator decided first leaves the list', async () => {
@@ -84,7 +84,7 @@ describe('queues', () => {
 
     await pressButton('Approve');
 
-    expect(getRequestBodies(route)).toEqual([{ approved: true }]);
+    expect(fakeServer.getRequestBodies(route)).toEqual([{ approved: true }]);
   });
 
   test('a suspension is lifted after confirmation', async () => {
@@ -129,7 +129,9 @@ describe('report', () => {
       await answerDialog(label);
 
       await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
-      expect(getRequestBodies(DECISION_ROUTE)).toEqual([{ action: label.toLowerCase() }]);
+      expect(fakeServer.getRequestBodies(DECISION_ROUTE)).toEqual([
+        { action: label.toLowerCase() },
+      ]);
     },
   );
 
@@ -140,7 +142,7 @@ describe('report', () => {
     await pressControl('radio', 'Photo 2');
     await pressButton('Remove');
 
-    expect(getRequestBodies(DECISION_ROUTE)).toEqual([
+    expect(fakeServer.getRequestBodies(DECISION_ROUTE)).toEqual([
       { action: 'remove_photo', photoId: 'photo-2' },
     ]);
   });

@@ -11,6 +11,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import useAccount from '../../state/hooks/useAccount';
 import { clearOnboardingDraft } from '../../state/onboardingSlice';
 import { endSession } from '../../state/sessionThunks';
+import { hasEnoughUsablePhotos } from '../../utils/photos';
 import Button from '../layout/Button';
 import FormHeading from '../layout/FormHeading';
 import useAnnouncement from '../layout/hooks/useAnnouncement';
@@ -20,7 +21,6 @@ import { applyServerErrors } from '../profileForm/utils/profileSchema';
 import StepHeader from './components/StepHeader';
 import useOnboardingForm from './hooks/useOnboardingForm';
 import STEPS from './steps';
-import hasEnoughPhotos from './utils/hasEnoughPhotos';
 
 const OnboardingScreen = () => {
   const { t, i18n } = useTranslation();
@@ -33,7 +33,7 @@ const OnboardingScreen = () => {
   const [, { isLoading: isUploading }] = usePhotoUpload();
   const scrollViewRef = useRef(null);
   const { form, stepIndex, setStepIndex } = useOnboardingForm();
-  const [refusedStep, setRefusedStep] = useState(null);
+  const [invalidStep, setInvalidStep] = useState(null);
   const step = STEPS[stepIndex];
   const { isScrollable = true } = step;
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -49,7 +49,7 @@ const OnboardingScreen = () => {
     return () => subscription.remove();
   }, [setStepIndex, stepIndex]);
 
-  const openStepOfFields = (invalidNames) =>
+  const openFirstInvalidStep = (invalidNames) =>
     setStepIndex(
       STEPS.findIndex(({ fieldNames }) => fieldNames.some((name) => invalidNames.includes(name))),
     );
@@ -61,20 +61,22 @@ const OnboardingScreen = () => {
       return;
     }
     const invalidNames = applyServerErrors(error, form.setError);
-    if (invalidNames.length > 0) openStepOfFields(invalidNames);
+    if (invalidNames.length > 0) openFirstInvalidStep(invalidNames);
     else showToast(getErrorMessage(error), { tone: 'error' });
   };
 
   const handleContinue = async () => {
     if (isLastStep) {
-      await form.handleSubmit(submitProfile, (errors) => openStepOfFields(Object.keys(errors)))();
+      await form.handleSubmit(submitProfile, (errors) =>
+        openFirstInvalidStep(Object.keys(errors)),
+      )();
       return;
     }
     const isValid =
       step.key === 'photos'
-        ? hasEnoughPhotos(account)
+        ? hasEnoughUsablePhotos(account)
         : await form.trigger(step.fieldNames, { shouldFocus: true });
-    setRefusedStep(isValid ? null : step);
+    setInvalidStep(isValid ? null : step);
     if (isValid) setStepIndex(stepIndex + 1);
     else if (step.hasErrorAtTop) scrollViewRef.current.scrollTo({ y: 0 });
   };
@@ -121,7 +123,7 @@ const OnboardingScreen = () => {
         <step.Content
           control={form.control}
           onSubmit={handleContinue}
-          wasRefused={refusedStep === step}
+          hasFailedValidation={invalidStep === step}
         />
       </View>
     </Screen>

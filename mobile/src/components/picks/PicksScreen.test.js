@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPublicProfile } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
+import { pressButton } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { MINUTE_MS } from '../../utils/timeZones';
 import PicksScreen from './PicksScreen';
@@ -43,7 +44,7 @@ test('answering the last pick shows the finished state', async () => {
   fakeServer.respond('POST /passes', null);
   await renderPicks(buildPage([buildPick()]));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Pass: Yuki' }));
+  await pressButton('Pass: Yuki');
 
   expect(await screen.findByText('That’s everyone for today')).toBeOnTheScreen();
 });

@@ -50,7 +50,8 @@ test('a screen reader can adjust the age range', async () => {
   const layoutEvent = { nativeEvent: { layout: { width: 300, height: 44 } } };
   await fireEventAsync(screen.getByTestId('age-slider'), 'layout', layoutEvent);
 
-  await fireEventAsync(screen.getByLabelText('Maximum age'), 'accessibilityAction', {
+  const thumb = screen.getByRole('adjustable', { name: 'Maximum age' });
+  await fireEventAsync(thumb, 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -48,15 +48,27 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
-test('a like is sent and closes the screen', async () => {
-  respondWithProfile();
-  fakeServer.respond('POST /likes', { match: null });
-  const { getCurrentRoute } = await renderProfile();
+describe('Like', () => {
+  beforeEach(() => {
+    respondWithProfile();
+    fakeServer.respond('POST /likes', { match: null });
+  });
 
-  await pressButton('Like');
+  test('sends a like', async () => {
+    await renderProfile();
 
-  expect(getCurrentRoute().name).toBe('Tabs');
-  await waitFor(() => expect(fakeServer.getRequests('POST /likes')).toHaveLength(1));
+    await pressButton('Like');
+
+    await waitFor(() => expect(fakeServer.getRequests('POST /likes')).toHaveLength(1));
+  });
+
+  test('closes the screen', async () => {
+    const { getCurrentRoute } = await renderProfile();
+
+    await pressButton('Like');
+
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
 });
 
 test('a profile that was already swiped has no Like button', async () => {

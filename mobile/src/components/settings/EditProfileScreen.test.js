@@ -6,18 +6,18 @@ import { answerDialog, enterText, pressButton, pressControl } from '../../../tes
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import EditProfileScreen from './EditProfileScreen';
 
-const renderScreen = (profileFields) =>
+const renderScreen = (profileOverrides) =>
   renderWithProviders(<EditProfileScreen />, {
-    account: buildAccount({ profile: buildOwnProfile(profileFields) }),
+    account: buildAccount({ profile: buildOwnProfile(profileOverrides) }),
   });
 
-const typeName = (name) => enterText('First name', name);
+const enterName = (name) => enterText('First name', name);
 
 test('Save sends the edited and the unchanged fields, then leaves', async () => {
   fakeServer.respond('PUT /profile', buildAccount());
   const { getCurrentRoute } = await renderScreen();
 
-  await typeName(' Teo ');
+  await enterName(' Teo ');
   await pressControl('radio', 'Marriage');
   await pressButton('Save');
 
@@ -40,7 +40,7 @@ test('Save sends the edited and the unchanged fields, then leaves', async () => 
 test('a blank name is refused without a request', async () => {
   await renderScreen();
 
-  await typeName('  ');
+  await enterName('  ');
   await pressButton('Save');
 
   expect(await screen.findByText('Enter your first name.')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test('a blank name is refused without a request', async () => {
 test('a failed save keeps the edits', async () => {
   await renderScreen();
 
-  await typeName('Teo');
+  await enterName('Teo');
   await pressButton('Save');
 
   expect(await screen.findByText(/We can’t reach Same Moon/)).toBeOnTheScreen();
@@ -59,7 +59,7 @@ test('a failed save keeps the edits', async () => {
 
 test('Back asks before discarding edits', async () => {
   const { getCurrentRoute } = await renderScreen();
-  await typeName('Teo');
+  await enterName('Teo');
 
   await pressButton('Back');
   await answerDialog('Keep editing');
@@ -69,7 +69,7 @@ test('Back asks before discarding edits', async () => {
 
 test('the preview shows unsaved edits', async () => {
   await renderScreen();
-  await typeName('Teo');
+  await enterName('Teo');
 
   await pressButton('Preview');
 

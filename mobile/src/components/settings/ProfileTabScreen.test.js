@@ -4,8 +4,8 @@ import { buildAccount, buildOwnProfile } from '../../../testing/factories';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import ProfileTabScreen from './ProfileTabScreen';
 
-const renderTab = (fields) =>
-  renderWithProviders(<ProfileTabScreen />, { account: buildAccount(fields) });
+const renderTab = (overrides) =>
+  renderWithProviders(<ProfileTabScreen />, { account: buildAccount(overrides) });
 
 test('shows the balances', async () => {
   await renderTab({

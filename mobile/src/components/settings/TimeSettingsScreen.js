@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,6 @@ import {
   getDeviceTimeZone,
   getTimeDifferenceMinutes,
   getTimeZoneCity,
-  MINUTE_MS,
 } from '../../utils/timeZones';
 import Banner from '../layout/Banner';
 import Button from '../layout/Button';
@@ -18,22 +17,24 @@ import useRequestFeedback from '../layout/hooks/useRequestFeedback';
 import useUnsavedChangesGuard from '../layout/hooks/useUnsavedChangesGuard';
 import OnlineScreen from '../layout/OnlineScreen';
 import TimeZoneSelect from '../profileForm/components/TimeZoneSelect';
+import useFormField from '../profileForm/hooks/useFormField';
 import ActiveHoursEditor from './components/ActiveHoursEditor';
 
 const TimeSettingsScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { activeHours, profile, timeZone } = useAccount();
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerNow();
   const awaitRequest = useRequestFeedback();
   const [updateAccount, { isLoading }] = useUpdateAccountMutation();
   const { control, formState, handleSubmit } = useForm({ values: { activeHours, timeZone } });
-  const { field: zoneField } = useController({ control, name: 'timeZone' });
-  const { field: hoursField } = useController({ control, name: 'activeHours' });
+  const timeZoneField = useFormField(control, 'timeZone');
+  const hoursField = useFormField(control, 'activeHours');
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
   const deviceTimeZone = getDeviceTimeZone();
-  const differsFromDevice = getTimeDifferenceMinutes(zoneField.value, deviceTimeZone, now) !== 0;
+  const differsFromDevice =
+    getTimeDifferenceMinutes(timeZoneField.value, deviceTimeZone, now) !== 0;
   const isRangeEmpty = hoursField.value.startMinute === hoursField.value.endMinute;
 
   const handleSave = handleSubmit(async (values) => {
@@ -57,21 +58,21 @@ const TimeSettingsScreen = () => {
       }
     >
       <TimeZoneSelect
-        value={zoneField.value}
+        value={timeZoneField.value}
         homeCountry={profile.homeCountry}
-        onChange={zoneField.onChange}
+        onChange={timeZoneField.onChange}
       />
       {differsFromDevice && (
         <Banner
           icon="phone-portrait"
           message={t('settings.deviceTimeZone', { city: getTimeZoneCity(deviceTimeZone) })}
           actionLabel={t('settings.updateTimeZone')}
-          onAction={() => zoneField.onChange(deviceTimeZone)}
+          onAction={() => timeZoneField.onChange(deviceTimeZone)}
         />
       )}
       <ActiveHoursEditor
         value={hoursField.value}
-        timeZone={zoneField.value}
+        timeZone={timeZoneField.value}
         error={isRangeEmpty ? t('settings.emptyHours') : null}
         onChange={hoursField.onChange}
       />

@@ -11,8 +11,6 @@ import LanguageSettingsScreen from './LanguageSettingsScreen';
 import NotificationSettingsScreen from './NotificationSettingsScreen';
 import TimeSettingsScreen from './TimeSettingsScreen';
 
-const getUpdates = () => fakeServer.getRequests('PATCH /me').map(({ body }) => body);
-
 beforeEach(() => fakeServer.respond('PATCH /me', ({ body }) => buildAccount(body)));
 
 test('choosing a language saves it', async () => {
@@ -20,7 +18,7 @@ test('choosing a language saves it', async () => {
 
   await pressControl('radio', /Deutsch/);
 
-  expect(getUpdates()).toEqual([{ language: 'de' }]);
+  expect(fakeServer.getRequestBodies('PATCH /me')).toEqual([{ language: 'de' }]);
 });
 
 describe('active hours', () => {
@@ -40,7 +38,10 @@ describe('active hours', () => {
     await pressButton('Save');
 
     await screen.findByText('Changes saved.');
-    expect(getUpdates()[0].activeHours).toEqual({ startMinute: 1110, endMinute: 120 });
+    expect(fakeServer.getRequestBodies('PATCH /me')[0].activeHours).toEqual({
+      startMinute: 1110,
+      endMinute: 120,
+    });
   });
 
   test('an empty range cannot be saved', async () => {
@@ -67,7 +68,7 @@ describe('notifications', () => {
 
     await pressControl('switch', /^Quiet hours/);
 
-    expect(getUpdates()).toEqual([
+    expect(fakeServer.getRequestBodies('PATCH /me')).toEqual([
       { notifications: { likes: true, matches: true, messages: true, quietHours: false } },
     ]);
   });

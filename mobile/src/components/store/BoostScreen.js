@@ -15,7 +15,7 @@ import IconButton from '../layout/IconButton';
 import OfflineBanner from '../layout/OfflineBanner';
 import buildOwnPublicProfile from '../profile/utils/buildOwnPublicProfile';
 import AccountStatusBanner from '../safety/components/AccountStatusBanner';
-import { getHiddenReason } from '../safety/utils/accountVisibility';
+import getHiddenReason from '../safety/utils/getHiddenReason';
 import BoostDial from './components/BoostDial';
 import useBoostActivation from './hooks/useBoostActivation';
 import useBoostCountdown, { BOOST_DURATION_MS } from './hooks/useBoostCountdown';
@@ -51,13 +51,13 @@ const BoostScreen = () => {
           color="onFill"
           label={t('common.back')}
           onPress={() => navigation.goBack()}
-          style={styles.translucent}
+          style={styles.backButton}
         />
         <Chip
-          variant="overlay"
+          variant="translucent"
           icon="flash"
           label={t('boost.balance', { balance })}
-          style={[styles.translucent, styles.balance]}
+          style={styles.balance}
         />
       </View>
       <OfflineBanner message={t('common.offlineConnect')} />
@@ -132,7 +132,7 @@ const createStyles = ({ colors, spacing }) =>
       justifyContent: 'space-between',
       gap: spacing.md,
     },
-    translucent: { backgroundColor: colors.onFillTint },
+    backButton: { backgroundColor: colors.onFillTint },
     balance: { flexShrink: 1, minHeight: 34 },
     texts: { maxWidth: 310, alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
     countdown: { fontVariant: ['tabular-nums'] },

@@ -30,7 +30,7 @@ const VerificationScreen = () => {
   return (
     <OnlineScreen title={t('verification.title')} isPadded={false}>
       {step === 'overview' && <VerificationOverview onStart={handleStart} />}
-      {step === 'scan' && isFocused && (
+      {step === 'scan' && isFocused && isAppActive && (
         <SelfieScan
           onCameraError={() => setStep('cameraError')}
           onSubmitted={() => setStep('overview')}

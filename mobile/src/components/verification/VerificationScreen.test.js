@@ -82,6 +82,16 @@ test('leaving during a scan uploads nothing', async () => {
   expect(fakeServer.getRequests('POST /verification')).toEqual([]);
 });
 
+test('a scan that the background interrupts starts again', async () => {
+  await startScan();
+
+  await setAppState('background');
+  await advanceTime(HEAD_TURN_DURATION_MS);
+  await setAppState('active');
+
+  expect(screen.getByRole('button', { name: 'Start scan' })).toBeEnabled();
+});
+
 test('a refused upload is explained and can be repeated', async () => {
   fakeServer.refuse('POST /verification', 429, { code: 'rate_limited' });
   await startScan();

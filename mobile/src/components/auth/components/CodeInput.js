@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import useIsRightToLeft from '../../../i18n/useIsRightToLeft';
 import { useStyles } from '../../../theme';
@@ -14,6 +14,13 @@ const CodeInput = ({ value, onChange, isInvalid }) => {
   const styles = useStyles(createStyles);
   // Digits read from left to right in every language.
   const flexDirection = useIsRightToLeft() ? 'row-reverse' : 'row';
+
+  const handleChangeText = (text) => {
+    const digits = extractDigits(text);
+    // A pasted or autofilled code is appended to any digits that were typed before it.
+    const isWholeCodeAppended = digits.length === value.length + CODE_LENGTH;
+    onChange(isWholeCodeAppended ? digits.slice(-CODE_LENGTH) : digits.slice(0, CODE_LENGTH));
+  };
 
   return (
     <View>
@@ -34,9 +41,9 @@ const CodeInput = ({ value, onChange, isInvalid }) => {
       <TextInput
         aria-label={t('auth.code')}
         value={value}
-        onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
+        onChangeText={handleChangeText}
         inputMode="numeric"
-        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        autoComplete="one-time-code"
         autoFocus
         caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}

@@ -10,11 +10,11 @@ import LanguageList from '../../profileForm/components/LanguageList';
 const LanguageSwitch = ({ style }) => {
   const { t, i18n } = useTranslation();
   const changeLanguage = useChangeLanguage();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const languageName = getNativeLanguageName(i18n.language);
 
   const handleChange = (language) => {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     changeLanguage(language);
   };
 
@@ -24,11 +24,16 @@ const LanguageSwitch = ({ style }) => {
         label={languageName}
         aria-label={`${t('auth.language')}, ${languageName}`}
         icon="language"
-        variant="onGradient"
-        onPress={() => setIsOpen(true)}
+        variant="translucent"
+        onPress={() => setIsSheetVisible(true)}
         style={style}
       />
-      <Sheet isVisible={isOpen} title={t('auth.language')} hasList onClose={() => setIsOpen(false)}>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('auth.language')}
+        isFullHeight
+        onClose={() => setIsSheetVisible(false)}
+      >
         <LanguageList value={i18n.language} onChange={handleChange} />
       </Sheet>
     </>

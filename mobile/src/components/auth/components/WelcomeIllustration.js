@@ -7,7 +7,6 @@ import spainPortrait from '../../../../assets/welcome-spain.webp';
 import useServerNow from '../../../state/hooks/useServerNow';
 import { useStyles, useTheme } from '../../../theme';
 import { useTimeFormat } from '../../../utils/timeFormat';
-import { MINUTE_MS } from '../../../utils/timeZones';
 import AppText from '../../layout/AppText';
 import useLayoutSize from '../../layout/hooks/useLayoutSize';
 import Logo from '../../layout/Logo';
@@ -28,7 +27,7 @@ const WelcomeIllustration = () => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { formatClock } = useTimeFormat();
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerNow();
   const [{ width, height }, handleLayout] = useLayoutSize();
   const scale = Math.min(width / (CANVAS.width + 24), height / CANVAS.height, MAX_SCALE);
 

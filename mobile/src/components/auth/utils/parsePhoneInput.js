@@ -7,8 +7,12 @@ import { normalizeDigits } from '../../../utils/text';
  * `country` applies unless `text` has its own country code.
  */
 const parsePhoneInput = (text, country) => {
-  const phoneNumber = parsePhoneNumberFromString(normalizeDigits(text.normalize('NFKC')), country);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  const normalizedText = normalizeDigits(text.normalize('NFKC'));
+  // A leading 00 stands for the plus sign, also where `country` has another international prefix.
+  const phoneNumber = [normalizedText.replace(/^\D*00/, '+'), normalizedText]
+    .map((candidate) => parsePhoneNumberFromString(candidate, country))
+    .find((candidate) => candidate?.isPossible());
+  return phoneNumber?.number ?? null;
 };
 
 export default parsePhoneInput;

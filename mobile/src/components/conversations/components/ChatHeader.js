@@ -64,7 +64,7 @@ const ChatHeader = ({ match }) => {
             </AppText>
             {profile.verified && <VerifiedBadge size={17} />}
           </View>
-          <LocalTime profile={profile} showCountry showDifference />
+          <LocalTime profile={profile} isCountryVisible isDifferenceVisible />
         </View>
       </AppPressable>
       <IconButton

@@ -91,7 +91,7 @@ const Composer = ({ match, onSend }) => {
       <Sheet
         title={t('chat.writingLanguage')}
         subtitle={t('chat.writingLanguageHint')}
-        hasList
+        isFullHeight
         isVisible={visibleSheet === 'language'}
         onClose={handleCloseSheet}
       >

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getLanguageName } from '../../../i18n/displayNames';
 import { useStyles } from '../../../theme';
 import AppText from '../../layout/AppText';
+import UpperCaseLabel from '../../layout/UpperCaseLabel';
 import TranslationTag from '../../translation/components/TranslationTag';
 
 /** One text of the translation check. It renders nothing without `text`, unless `isLoading`. */
@@ -13,9 +14,9 @@ const TranslationCheckStep = ({ label, language, text, isLoading, isHighlighted 
 
   return (
     <View accessible aria-live="polite" style={[styles.step, isHighlighted && styles.highlighted]}>
-      <AppText variant="label" color={labelColor}>
+      <UpperCaseLabel color={labelColor}>
         {`${label} · ${getLanguageName(language)}`}
-      </AppText>
+      </UpperCaseLabel>
       {text ? (
         <AppText isUserContent>{text}</AppText>
       ) : (

@@ -21,7 +21,7 @@ import ProfileName from '../../profile/components/ProfileName';
 
 const MAX_COMMENT_LENGTH = catalog.limits.LikeRequest.comment.maxLength;
 
-/** Open while `profile` is set. It closes itself, then calls `onSubmit(profile, action, comment)`. */
+/** Open while `profile` is set. It closes, then calls `onSubmit(profile, action, comment)`. */
 const CommentSheet = ({ profile, onSubmit, onClose }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -48,13 +48,12 @@ const CommentSheet = ({ profile, onSubmit, onClose }) => {
   const isTooLong = countCodePoints(comment) > MAX_COMMENT_LENGTH;
 
   const handleSubmit = (action) => {
-    if (!profile) return;
     onClose();
     onSubmit(profile, action, comment.trim());
   };
 
   const handleClose = async () => {
-    if (!profile || (comment.trim() && !(await confirmDiscard()))) return;
+    if (comment.trim() && !(await confirmDiscard())) return;
     dispatch(removeLikeComment(profile.userId));
     onClose();
   };

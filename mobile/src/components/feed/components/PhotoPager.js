@@ -33,12 +33,12 @@ const PhotoPager = ({ profile, shouldIgnorePress }) => {
           <AppPressable
             aria-label={t('feed.previousPhoto')}
             onPress={() => handleStep(-1)}
-            style={styles.half}
+            style={styles.touchTarget}
           />
           <AppPressable
             aria-label={t('feed.nextPhoto')}
             onPress={() => handleStep(1)}
-            style={styles.half}
+            style={styles.touchTarget}
           />
           <View style={styles.indicators}>
             {profile.photos.map(({ id }, index) => (
@@ -56,7 +56,7 @@ export default PhotoPager;
 const createStyles = ({ colors, radii, shadows, spacing }) =>
   StyleSheet.create({
     pager: { flexDirection: 'row' },
-    half: { flex: 1 },
+    touchTarget: { flex: 1 },
     indicators: {
       position: 'absolute',
       top: spacing.md,

@@ -26,13 +26,7 @@ const MIN_DETAILED_CARD_HEIGHT = 280;
  * `shouldIgnorePress()` tells a tap from the release that ends a drag.
  * @param {{profile: import('../../../api/generated/schema').PublicProfile}} props
  */
-const ProfileCard = ({
-  profile,
-  onOpenProfile,
-  onComment,
-  shouldIgnorePress = () => false,
-  style,
-}) => {
+const ProfileCard = ({ profile, onOpenProfile, onComment, shouldIgnorePress = () => false }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactLayout();
@@ -60,7 +54,7 @@ const ProfileCard = ({
   );
 
   return (
-    <View onLayout={handleLayout} style={[styles.card, style]}>
+    <View onLayout={handleLayout} style={styles.card}>
       <View style={styles.photoArea}>
         <PhotoPager profile={profile} shouldIgnorePress={shouldIgnorePress} />
         <PhotoScrim style={[styles.caption, isCompact && styles.compactCaption]}>

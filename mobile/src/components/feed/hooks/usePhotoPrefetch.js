@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
-import { resolvePhotoUrl } from '../../layout/Photo';
+import { resolvePhotoUrl } from '../../../utils/photos';
 
 const PREFETCHED_CARD_COUNT = 5;
 

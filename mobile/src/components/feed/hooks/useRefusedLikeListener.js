@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import navigationRef from '../../../navigation/navigationRef';
 import { saveLikeComment } from '../../../state/likeCommentsSlice';
 import { dismissRefusedLike, selectRefusedLike } from '../../../state/outbox';
-import { getStoreReason } from './useSwipeActions';
+import { getStoreReason } from '../utils/swipeActions';
 
 /** Says why the server refused a queued like, and saves its comment for the returned card. */
 const useRefusedLikeListener = () => {

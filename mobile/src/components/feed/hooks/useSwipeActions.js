@@ -13,8 +13,7 @@ import {
   selectLikeComment,
 } from '../../../state/likeCommentsSlice';
 import { queueLike, queuePass, selectAllowance } from '../../../state/outbox';
-
-export const getStoreReason = (priority) => (priority ? 'priorityLikes' : 'likes');
+import { getStoreReason } from '../utils/swipeActions';
 
 /**
  * Like, Priority Like and pass, for every screen that offers them.

@@ -18,3 +18,6 @@ export const resolveSwipeAction = (translationX, velocityX) => {
   if (translationX < -MIN_FLICK_DISTANCE && projectedX < -SWIPE_DISTANCE) return 'pass';
   return null;
 };
+
+/** Returns the Store route's `reason` for a like that its balance does not cover. */
+export const getStoreReason = (priority) => (priority ? 'priorityLikes' : 'likes');

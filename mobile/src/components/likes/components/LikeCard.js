@@ -33,7 +33,7 @@ const LikeCard = ({ like, onSwipe }) => {
         <ProfileTile profile={profile} style={[styles.startColumn, styles.tile]} />
         <View style={[styles.endColumn, styles.summary]}>
           {priority && <LikeChip isPriority />}
-          <LocalTime profile={profile} showCountry />
+          <LocalTime profile={profile} isCountryVisible />
           <IntentChips profile={profile} hasIcons={false} />
           <InterestChips interests={profile.interests} isSingleLine />
         </View>

@@ -6,7 +6,7 @@ import { dismissCelebration, selectMatchToCelebrate } from '../../../state/celeb
 
 const UNINTERRUPTIBLE_ROUTES = ['Chat', 'Match', 'Store', 'Verification'];
 
-/** Opens the Match screen for each new match, once the member is not writing, paying or filming. */
+/** Opens the Match screen for each new match, once the current route can be interrupted. */
 const useMatchListener = () => {
   const dispatch = useDispatch();
   const match = useSelector(selectMatchToCelebrate);

@@ -38,7 +38,7 @@ const ReportActions = ({ report, pendingAction, onDecide }) => {
         isBusy={action === pendingAction}
         disabled={pendingAction !== null && action !== pendingAction}
         onPress={() => confirmAction(action)}
-        style={isDestructive ? styles.majorButton : styles.minorButton}
+        style={isDestructive ? styles.destructiveButton : styles.compactButton}
         {...buttonProps}
       />
     );
@@ -71,6 +71,6 @@ export default ReportActions;
 const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    minorButton: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radii.button },
-    majorButton: { flexGrow: 1, minWidth: '48%' },
+    compactButton: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radii.button },
+    destructiveButton: { flexGrow: 1, minWidth: '48%' },
   });

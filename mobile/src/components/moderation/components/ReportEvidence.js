@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import useAccount from '../../../state/hooks/useAccount';
 import useServerNow from '../../../state/hooks/useServerNow';
 import { useTimeFormat } from '../../../utils/timeFormat';
-import { getDayOffset, MINUTE_MS } from '../../../utils/timeZones';
+import { getDayOffset } from '../../../utils/timeZones';
 import AppText from '../../layout/AppText';
 import Card from '../../layout/Card';
 import ListRow from '../../layout/ListRow';
@@ -25,7 +25,7 @@ const ReportEvidence = ({ report }) => {
   const navigation = useNavigation();
   const { formatDate } = useTimeFormat();
   const { timeZone } = useAccount();
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerNow();
   const waitingLabel = useWaitingLabel(report.createdAt);
   const { distanceText, earlierReports, member, messages, note } = report;
   const subject = { subjectType: 'report', subjectId: report.id };

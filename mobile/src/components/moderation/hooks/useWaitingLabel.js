@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../../../utils/timeZones';
 const useWaitingLabel = (createdAt) => {
   const { t } = useTranslation();
   const { formatDuration } = useTimeFormat();
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerNow();
   const minutes = Math.max(1, Math.floor((now - Date.parse(createdAt)) / MINUTE_MS));
   const roundedMinutes = minutes < 60 ? minutes : minutes - (minutes % 60);
   return t('moderation.waiting', { duration: formatDuration(roundedMinutes) });

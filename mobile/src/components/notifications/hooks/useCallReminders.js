@@ -29,12 +29,12 @@ const useCallReminders = () => {
   const { t } = useTranslation();
   const { push } = useServices();
   const calls = useSelector(selectCallsToRemind);
-  const lastRunRef = useRef(null);
+  const lastReconciliationRef = useRef(null);
 
   useEffect(() => {
     if (!calls) return;
     // Runs are serialized, so that an earlier one cannot restore a cancelled reminder.
-    lastRunRef.current = Promise.allSettled([lastRunRef.current]).then(() =>
+    lastReconciliationRef.current = Promise.allSettled([lastReconciliationRef.current]).then(() =>
       reconcileReminders(push, buildCallReminders(calls, Date.now(), t)),
     );
   }, [calls, push, t]);

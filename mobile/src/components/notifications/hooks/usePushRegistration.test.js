@@ -46,7 +46,5 @@ test('sends an unchanged push token once', async () => {
   await setAppState('active');
   await advanceTime();
 
-  expect(fakeServer.getRequests('PATCH /me').map(({ body }) => body)).toEqual([
-    { pushToken: 'push-token' },
-  ]);
+  expect(fakeServer.getRequestBodies('PATCH /me')).toEqual([{ pushToken: 'push-token' }]);
 });

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import useAccount from '../../../state/hooks/useAccount';
+import { hasEnoughUsablePhotos } from '../../../utils/photos';
 import FieldError from '../../layout/FieldError';
 import PhotoGrid from '../../profileForm/components/PhotoGrid';
-import hasEnoughPhotos from '../utils/hasEnoughPhotos';
 
-/** `wasRefused` is true once the member has tried to continue with too few photos. */
-const PhotosStep = ({ wasRefused }) => {
+/** `hasFailedValidation` is true once the member has tried to continue with too few photos. */
+const PhotosStep = ({ hasFailedValidation }) => {
   const { t } = useTranslation();
   const account = useAccount();
 
   return (
     <>
-      {wasRefused && !hasEnoughPhotos(account) && (
+      {hasFailedValidation && !hasEnoughUsablePhotos(account) && (
         <FieldError message={t('errors.too_few_photos')} />
       )}
       <PhotoGrid />

@@ -14,7 +14,7 @@ const StepHeader = ({ stepIndex, stepCount, onBack }) => {
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       <View style={styles.segments}>
         {Array.from({ length: stepCount }, (_, index) => (
-          <View key={index} style={[styles.segment, index <= stepIndex && styles.reached]} />
+          <View key={index} style={[styles.segment, index <= stepIndex && styles.activeSegment]} />
         ))}
       </View>
       <AppText variant="small" color="textMuted">
@@ -38,5 +38,5 @@ const createStyles = ({ colors, radii, spacing }) =>
     },
     segments: { flex: 1, flexDirection: 'row', gap: 3 },
     segment: { flex: 1, height: 5, borderRadius: radii.full, backgroundColor: colors.accentTint },
-    reached: { backgroundColor: colors.accent },
+    activeSegment: { backgroundColor: colors.accent },
   });

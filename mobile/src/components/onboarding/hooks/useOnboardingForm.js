@@ -11,7 +11,7 @@ import { saveOnboardingDraft, selectOnboardingDraft } from '../../../state/onboa
 import { getDeviceTimeZone } from '../../../utils/timeZones';
 import { profileSchema } from '../../profileForm/utils/profileSchema';
 
-const guessHomeCountry = (phone) => {
+const inferHomeCountry = (phone) => {
   const phoneCountry = phone && parsePhoneNumberFromString(phone)?.country;
   return catalog.countries.includes(phoneCountry) ? phoneCountry : (getDeviceCountry() ?? '');
 };
@@ -24,7 +24,7 @@ const getInitialDraft = (state) =>
       birthDate: '',
       gender: '',
       interestedIn: [],
-      homeCountry: guessHomeCountry(selectAccount(state).phone),
+      homeCountry: inferHomeCountry(selectAccount(state).phone),
       timeZone: getDeviceTimeZone(),
       interests: [],
       lookingFor: '',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-const ChipRow = ({ style, children }) => <View style={[styles.row, style]}>{children}</View>;
+const ChipRow = ({ children }) => <View style={styles.row}>{children}</View>;
 
 export default ChipRow;
 

@@ -8,7 +8,7 @@ import ChipRow from './ChipRow';
 
 const MAX_SINGLE_LINE_COUNT = 3;
 
-/** Interests, with the shared ones first and checked. `isSingleLine` counts those that do not fit. */
+/** Interests, with the shared ones first and checked. `isSingleLine` shows the overflow as "+2". */
 const InterestChips = ({ interests, isSingleLine = false }) => {
   const { t } = useTranslation();
   // The profile is null while onboarding previews the member's own card.

@@ -12,16 +12,16 @@ const ICON_COLORS = { sunny: 'sun', moon: 'premiumText' };
  * A sun or a moon with the member's clock: "22:10", or at most "22:10 in Japan · +8 h".
  * @param {{profile: import('../../../api/generated/schema').PublicProfile}} props
  */
-const LocalTime = ({ profile, showCountry = false, showDifference = false, style }) => {
+const LocalTime = ({ profile, isCountryVisible = false, isDifferenceVisible = false }) => {
   const { t } = useTranslation();
   const { clock, difference, iconName } = useLocalTime(profile.timeZone);
-  const time = showCountry
+  const time = isCountryVisible
     ? t('time.inCountry', { time: clock, country: getCountryName(profile.homeCountry) })
     : clock;
-  const text = showDifference ? `${time} · ${difference}` : time;
+  const text = isDifferenceVisible ? `${time} · ${difference}` : time;
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Icon name={iconName} size={13} color={ICON_COLORS[iconName]} />
       <AppText
         aria-label={t('time.localTime', { time: text })}

@@ -17,7 +17,7 @@ const ProfilePhoto = ({ profile, index = 0, isThumbnail = false, style }) => {
 
   if (!photo) {
     return (
-      <View style={[styles.silhouette, style]}>
+      <View style={[styles.placeholder, style]}>
         <Icon name="person" size={72} color="accentIcon" />
       </View>
     );
@@ -36,7 +36,7 @@ export default ProfilePhoto;
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    silhouette: {
+    placeholder: {
       alignItems: 'center',
       justifyContent: 'center',
       backgroundColor: colors.accentTint,

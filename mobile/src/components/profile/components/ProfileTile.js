@@ -17,13 +17,14 @@ import ProfilePhoto from './ProfilePhoto';
 const ProfileTile = ({ profile, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId, name, age, homeCountry, timeZone } = profile;
+  const { userId, name, age, homeCountry, timeZone, verified } = profile;
   const { difference } = useLocalTime(timeZone);
+  const details = [verified && t('common.verified'), getCountryName(homeCountry), difference];
 
   return (
     <AppPressable
       aria-label={t('feed.viewProfile', { name, age })}
-      accessibilityHint={`${getCountryName(homeCountry)}, ${difference}`}
+      accessibilityHint={details.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ProfileDetail', { userId })}
       style={[styles.tile, style]}
       pressedStyle={styles.pressed}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStyles } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 import ActionSheet from '../../layout/ActionSheet';
 import AppText from '../../layout/AppText';
 import IconButton from '../../layout/IconButton';
@@ -20,6 +21,7 @@ const FADE_DISTANCE = 60;
 const ProfileTopBar = ({ profile: { userId, name }, scrollOffset, photoHeight, onHidden }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { top: topInset } = useSafeAreaInsets();
   const { reportMember, blockMember } = useSafetyActions();
@@ -50,6 +52,10 @@ const ProfileTopBar = ({ profile: { userId, name }, scrollOffset, photoHeight, o
 
   return (
     <View style={[styles.bar, { paddingTop: topInset }]}>
+      <LinearGradient
+        colors={[colors.screenBackground, `${colors.screenBackground}00`]}
+        style={[styles.statusBarScrim, { height: topInset * 1.5 }]}
+      />
       <Animated.View
         aria-hidden
         style={[
@@ -90,6 +96,8 @@ export default ProfileTopBar;
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     bar: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'box-none' },
+    // Keeps the status bar legible on any photo.
+    statusBarScrim: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
     background: {
       justifyContent: 'center',
       paddingHorizontal: 72,

@@ -1,3 +1,5 @@
+import { listUsablePhotos } from '../../../utils/photos';
+
 /**
  * Returns the member's own profile in the form that other members receive, for previews. Photos
  * that await a check are included, and carry `moderation`.
@@ -8,7 +10,7 @@ const buildOwnPublicProfile = ({ id, profile, photos, activeHours }) => ({
   ...profile,
   userId: id,
   activeHours,
-  photos: photos.filter(({ moderation }) => moderation !== 'rejected'),
+  photos: listUsablePhotos({ photos }),
   distanceText: {
     originalText: profile.distanceText,
     sourceLanguage: profile.sourceLanguage,

@@ -4,7 +4,7 @@ import { getCountryName, searchCountries } from '../../../i18n/displayNames';
 import CountryFlag from './CountryFlag';
 import SearchableOptionList from './SearchableOptionList';
 
-/** `getDetail(country)` returns optional text for the end of a row. */
+/** `getDetail(country)` returns optional, searchable text for the end of a row. */
 const CountryList = ({ getDetail, ...listProps }) => {
   const { t } = useTranslation();
 
@@ -17,7 +17,7 @@ const CountryList = ({ getDetail, ...listProps }) => {
   return (
     <SearchableOptionList
       searchLabel={t('profileForm.searchCountries')}
-      searchOptions={searchCountries}
+      searchOptions={(query) => searchCountries(query, getDetail)}
       getRowProps={getRowProps}
       {...listProps}
     />

@@ -19,10 +19,10 @@ const PhotoGrid = ({ confirmChange = allowChange }) => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const editor = usePhotoEditor(confirmChange);
-  const { photos, queuedFiles, uploadError } = editor;
+  const { photos, isPicking, queuedFiles, uploadError } = editor;
   const [menu, setMenu] = useState({ isVisible: false, index: 0, photoId: null });
   const usedSlotCount = photos.length + queuedFiles.length;
-  const isUploading = queuedFiles.length > 0;
+  const isAddingPhotos = isPicking || queuedFiles.length > 0;
   const failure = uploadError ?? photos.find(({ moderation }) => moderation === 'rejected');
 
   const menuActions = [
@@ -51,7 +51,7 @@ const PhotoGrid = ({ confirmChange = allowChange }) => {
         <SavedPhotoTile
           photo={photo}
           index={index}
-          isBusy={isUploading}
+          isBusy={isAddingPhotos}
           onPress={() => setMenu({ isVisible: true, index, photoId: photo.id })}
           onRemove={() => editor.removePhoto(photo.id)}
         />
@@ -66,7 +66,8 @@ const PhotoGrid = ({ confirmChange = allowChange }) => {
     return (
       <AddPhotoTile
         hasFailed={Boolean(uploadError) && index === usedSlotCount}
-        disabled={isUploading}
+        isBusy={isPicking && index === usedSlotCount}
+        disabled={isAddingPhotos}
         onPress={editor.addPhotos}
       />
     );

@@ -81,3 +81,16 @@ test('cancelling the removal keeps the photo', async () => {
 
   expect(fakeServer.getRequests('DELETE /photos/a')).toEqual([]);
 });
+
+test('the picker cannot open again while it prepares the chosen photos', async () => {
+  const pickPhotos = jest.fn(() => new Promise(() => {}));
+  await renderWithProviders(<PhotoGrid />, {
+    account: buildAccount({ photos: PHOTOS }),
+    services: { photoPicker: { pickPhotos } },
+  });
+
+  await pressButton('Add a photo');
+  await pressButton('Add a photo');
+
+  expect(pickPhotos).toHaveBeenCalledTimes(1);
+});

@@ -81,13 +81,20 @@ export const UploadingPhotoTile = ({ uri, progress }) => {
   );
 };
 
-export const AddPhotoTile = ({ hasFailed, ...pressableProps }) => {
+export const AddPhotoTile = ({ hasFailed, isBusy, ...pressableProps }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const indicator = isBusy ? (
+    <ActivityIndicator aria-hidden color={colors.accentIcon} />
+  ) : (
+    <Icon name="add-circle" size={32} color="accentIcon" />
+  );
 
   return (
     <AppPressable
       aria-label={t('profileForm.addPhoto')}
+      isBusy={isBusy}
       style={[styles.tile, styles.centered, styles.emptyTile, hasFailed && styles.failedTile]}
       {...pressableProps}
     >
@@ -99,7 +106,7 @@ export const AddPhotoTile = ({ hasFailed, ...pressableProps }) => {
           </AppText>
         </>
       ) : (
-        <Icon name="add-circle" size={32} color="accentIcon" />
+        indicator
       )}
     </AppPressable>
   );

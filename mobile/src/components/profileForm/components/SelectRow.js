@@ -8,10 +8,10 @@ import FieldFrame from './FieldFrame';
 
 /** A row that shows the current choice and opens `renderList(handleChange)` in a sheet. */
 const SelectRow = ({ label, title, error, onChange, renderList, ...rowProps }) => {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const handleChange = (option) => {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     onChange(option);
   };
 
@@ -22,11 +22,16 @@ const SelectRow = ({ label, title, error, onChange, renderList, ...rowProps }) =
           title={title}
           aria-label={`${label}, ${title}`}
           trailing={<Icon name="chevron-down" size={18} color="textMuted" />}
-          onPress={() => setIsOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
           {...rowProps}
         />
       </RowGroup>
-      <Sheet isVisible={isOpen} title={label} hasList onClose={() => setIsOpen(false)}>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={label}
+        isFullHeight
+        onClose={() => setIsSheetVisible(false)}
+      >
         {renderList(handleChange)}
       </Sheet>
     </FieldFrame>

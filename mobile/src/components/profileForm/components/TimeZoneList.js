@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import useServerNow from '../../../state/hooks/useServerNow';
 import { useTimeFormat } from '../../../utils/timeFormat';
-import { getTimeZoneCity, MINUTE_MS } from '../../../utils/timeZones';
+import { getTimeZoneCity } from '../../../utils/timeZones';
 import searchTimeZones from '../utils/searchTimeZones';
 import SearchableOptionList from './SearchableOptionList';
 
 const TimeZoneList = ({ value, onChange, homeCountry }) => {
   const { t } = useTranslation();
   const { formatClock } = useTimeFormat();
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerNow();
 
   return (
     <SearchableOptionList

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import useServerNow from '../../../state/hooks/useServerNow';
 import { useTimeFormat } from '../../../utils/timeFormat';
-import { getTimeZoneCity, MINUTE_MS } from '../../../utils/timeZones';
+import { getTimeZoneCity } from '../../../utils/timeZones';
 import SelectRow from './SelectRow';
 import TimeZoneList from './TimeZoneList';
 
 const TimeZoneSelect = ({ value, onChange, homeCountry, error }) => {
   const { t } = useTranslation();
   const { formatClock } = useTimeFormat();
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerNow();
 
   return (
     <SelectRow

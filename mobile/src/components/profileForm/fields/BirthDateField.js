@@ -7,9 +7,13 @@ import { extractDigits } from '../../../utils/text';
 import FieldError from '../../layout/FieldError';
 import TextField from '../../layout/TextField';
 import useFormField from '../hooks/useFormField';
-import { getDatePartOrder, joinBirthDate, splitBirthDate } from '../utils/birthDate';
-
-const PART_LENGTHS = { day: 2, month: 2, year: 4 };
+import {
+  DATE_PART_LENGTHS,
+  getDatePartOrder,
+  isDatePartComplete,
+  joinBirthDate,
+  splitBirthDate,
+} from '../utils/birthDate';
 
 /** Day, month and year inputs in the order of the device's locale. */
 const BirthDateField = ({ control, autoFocus = false, onSubmitEditing }) => {
@@ -25,8 +29,7 @@ const BirthDateField = ({ control, autoFocus = false, onSubmitEditing }) => {
     const digits = extractDigits(text);
     onChange(joinBirthDate({ ...parts, [part]: digits }));
     const isNextPartEmpty = !parts[partOrder[index + 1]];
-    if (digits.length === PART_LENGTHS[part] && isNextPartEmpty)
-      inputsRef.current[index + 1]?.focus();
+    if (isDatePartComplete(part, digits) && isNextPartEmpty) inputsRef.current[index + 1]?.focus();
   };
 
   return (
@@ -42,7 +45,7 @@ const BirthDateField = ({ control, autoFocus = false, onSubmitEditing }) => {
             value={parts[part]}
             onChangeText={(text) => handleChangeText(index, text)}
             onSubmitEditing={onSubmitEditing}
-            maxLength={PART_LENGTHS[part]}
+            maxLength={DATE_PART_LENGTHS[part]}
             inputMode="numeric"
             autoComplete={`birthdate-${part}`}
             autoFocus={autoFocus && index === 0}

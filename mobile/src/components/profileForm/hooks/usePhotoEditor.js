@@ -27,6 +27,7 @@ const usePhotoEditor = (confirmChange) => {
   const [uploadPhoto] = usePhotoUpload();
   const [deletePhoto] = useDeletePhotoMutation();
   const [reorderPhotos] = useReorderPhotosMutation();
+  const [isPicking, setIsPicking] = useState(false);
   const [queuedFiles, setQueuedFiles] = useState([]);
   const [uploadProgress, setUploadProgress] = useState(0);
   const [uploadError, setUploadError] = useState(null);
@@ -36,8 +37,9 @@ const usePhotoEditor = (confirmChange) => {
   const pickAndUpload = async (maxCount) => {
     const uploadedPhotos = [];
     setUploadError(null);
+    setIsPicking(true);
     try {
-      const files = await photoPicker.pickPhotos(maxCount);
+      const files = await photoPicker.pickPhotos(maxCount).finally(() => setIsPicking(false));
       for (const [index, pickedFile] of files.entries()) {
         setQueuedFiles(files.slice(index));
         setUploadProgress(0);
@@ -83,6 +85,7 @@ const usePhotoEditor = (confirmChange) => {
 
   return {
     photos,
+    isPicking,
     queuedFiles,
     uploadProgress,
     uploadError,

@@ -1,5 +1,12 @@
 // A birth date stays a YYYY-MM-DD string, so that no time zone can move it to another day.
 
+const DATE_PART_MAXIMUMS = { day: 31, month: 12, year: 9999 };
+export const DATE_PART_LENGTHS = { day: 2, month: 2, year: 4 };
+
+/** Whether no further digit can follow `digits`, as after "5" for the `part` 'month'. */
+export const isDatePartComplete = (part, digits) =>
+  digits.length === DATE_PART_LENGTHS[part] || Number(`${digits}0`) > DATE_PART_MAXIMUMS[part];
+
 /** Accepts a partly typed date, such as "1995--7". */
 export const splitBirthDate = (birthDate) => {
   const [year = '', month = '', day = ''] = birthDate.split('-');

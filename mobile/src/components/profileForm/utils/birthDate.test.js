@@ -1,4 +1,4 @@
-import { calculateAge, getDatePartOrder, isCalendarDate } from './birthDate';
+import { calculateAge, getDatePartOrder, isCalendarDate, isDatePartComplete } from './birthDate';
 
 test.each([
   [new Date(2026, 1, 28, 23, 59), 17],
@@ -20,4 +20,15 @@ test.each([
   ['ja-JP', ['year', 'month', 'day']],
 ])('%s writes dates as %j', (locale, expectedOrder) => {
   expect(getDatePartOrder(locale)).toEqual(expectedOrder);
+});
+
+test.each([
+  ['month', '1', false],
+  ['month', '2', true],
+  ['day', '3', false],
+  ['day', '4', true],
+  ['day', '01', true],
+  ['year', '199', false],
+])('isDatePartComplete for the %s "%s" is %s', (part, digits, expected) => {
+  expect(isDatePartComplete(part, digits)).toBe(expected);
 });

@@ -6,7 +6,7 @@ import { calculateAge, isCalendarDate, padBirthDate } from './birthDate';
 
 export const PROFILE_LIMITS = catalog.limits.ProfileRequest;
 
-const { minimum: MIN_AGE, maximum: MAX_AGE } = catalog.limits.FeedPreferences.ageMin;
+export const { minimum: MIN_AGE, maximum: MAX_AGE } = catalog.limits.FeedPreferences.ageMin;
 
 const buildTextSchema = ({ maxLength }, requiredMessage) =>
   string()

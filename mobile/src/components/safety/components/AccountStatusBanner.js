@@ -7,7 +7,7 @@ import useAccount from '../../../state/hooks/useAccount';
 import Banner from '../../layout/Banner';
 import useOpenLink from '../../layout/hooks/useOpenLink';
 import useRequestFeedback from '../../layout/hooks/useRequestFeedback';
-import { getHiddenReason } from '../utils/accountVisibility';
+import getHiddenReason from '../utils/getHiddenReason';
 
 /** Tells the member why they are absent from feeds. It renders nothing when they are shown. */
 const AccountStatusBanner = ({ style }) => {

@@ -8,8 +8,8 @@ import AccountStatusBanner from './AccountStatusBanner';
 
 const buildPhotos = (moderation) => [buildPhoto(), buildPhoto({ id: 'photo-2', moderation })];
 
-const renderBanner = (fields) =>
-  renderWithProviders(<AccountStatusBanner />, { account: buildAccount(fields) });
+const renderBanner = (overrides) =>
+  renderWithProviders(<AccountStatusBanner />, { account: buildAccount(overrides) });
 
 test.each([
   [
@@ -19,8 +19,8 @@ test.each([
   ],
   ['a photo that awaits its check', { photos: buildPhotos('pending') }, /checking your photos/],
   ['a rejected photo', { photos: buildPhotos('rejected') }, /once you have 2 approved photos/],
-])('explains %s', async (description, fields, expectedText) => {
-  await renderBanner(fields);
+])('explains %s', async (_, overrides, expectedText) => {
+  await renderBanner(overrides);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -15,6 +15,7 @@ import useConfirmDiscard from '../../layout/hooks/useConfirmDiscard';
 import OptionRow from '../../layout/OptionRow';
 import Sheet from '../../layout/Sheet';
 import TextField from '../../layout/TextField';
+import useFormField from '../../profileForm/hooks/useFormField';
 import { MAX_NOTE_LENGTH, reportSchema } from '../utils/reportSchema';
 
 const REASON_ICONS = {
@@ -37,11 +38,8 @@ const ReportSheet = ({ userId, name, context, isVisible, onFinish }) => {
     defaultValues: { reason: '', note: '' },
     resolver: yupResolver(reportSchema),
   });
-  const { field: reasonField, fieldState: reasonState } = useController({
-    control,
-    name: 'reason',
-  });
-  const { field: noteField } = useController({ control, name: 'note' });
+  const reasonField = useFormField(control, 'reason');
+  const noteField = useFormField(control, 'note');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // Above the keyboard there is room for the note and one reason only.
   const visibleReasons = catalog.enums.ReportReason.filter(
@@ -79,7 +77,7 @@ const ReportSheet = ({ userId, name, context, isVisible, onFinish }) => {
       onClose={handleClose}
       footer={
         <>
-          {reasonState.invalid && <FieldError message={t('safety.reasonRequired')} />}
+          <FieldError message={reasonField.error} />
           {error && <FieldError message={getErrorMessage(error)} />}
           <Button
             label={t('safety.sendReport')}

@@ -16,9 +16,14 @@ const renderNotices = (notices) =>
 
 beforeEach(() => fakeServer.respond('DELETE /me/notices/notice-1'));
 
+test('a warning names its reason', async () => {
+  await renderNotices([WARNING]);
+
+  expect(screen.getByText(/Reason: Harassment/)).toBeOnTheScreen();
+});
+
 test('a warning is acknowledged only by its button', async () => {
   await renderNotices([WARNING]);
-  expect(screen.getByText(/Reason: Harassment/)).toBeOnTheScreen();
   expect(fakeServer.getRequests('DELETE /me/notices/notice-1')).toHaveLength(0);
 
   await answerDialog('I understand');

@@ -17,14 +17,14 @@ const SUBJECT = { userId: 'user-yuki', name: 'Yuki', context: 'chat' };
 
 /** Starts `actionName` for SUBJECT, and returns a mock that receives its result. */
 const startAction = async (actionName) => {
-  const onResult = jest.fn();
+  const handleResult = jest.fn();
   const Trigger = () => {
     const actions = useSafetyActions();
-    return <Button label="Start" onPress={() => actions[actionName](SUBJECT).then(onResult)} />;
+    return <Button label="Start" onPress={() => actions[actionName](SUBJECT).then(handleResult)} />;
   };
   await renderWithProviders(<Trigger />);
   await pressButton('Start');
-  return onResult;
+  return handleResult;
 };
 
 const sendScamReport = async (note) => {
@@ -42,12 +42,12 @@ describe('reportMember', () => {
   beforeEach(() => fakeServer.respond('POST /reports'));
 
   test('sends the reason and the trimmed note, then confirms', async () => {
-    const onResult = await startAction('reportMember');
+    const handleResult = await startAction('reportMember');
 
     await sendScamReport('  Asked for money\n');
 
     expect(await screen.findByText('Our team will review this.')).toBeOnTheScreen();
-    expect(onResult).toHaveBeenCalledWith(true);
+    expect(handleResult).toHaveBeenCalledWith(true);
     expect(fakeServer.getRequests('POST /reports')[0].body).toEqual({
       reportedId: 'user-yuki',
       context: 'chat',
@@ -59,7 +59,7 @@ describe('reportMember', () => {
   test.each([
     ['only whitespace', ' \n ', null],
     ['500 emoji', '🌷'.repeat(500), '🌷'.repeat(500)],
-  ])('accepts a note of %s', async (description, note, expectedNote) => {
+  ])('accepts a note of %s', async (_, note, expectedNote) => {
     await startAction('reportMember');
 
     await sendScamReport(note);
@@ -107,43 +107,43 @@ describe('reportMember', () => {
   });
 
   test('asks before discarding a typed note', async () => {
-    const onResult = await startAction('reportMember');
+    const handleResult = await startAction('reportMember');
     await enterText(NOTE_LABEL, 'Asked for money');
 
     await pressButton('Close');
-    expect(onResult).not.toHaveBeenCalled();
+    expect(handleResult).not.toHaveBeenCalled();
     await answerDialog('Discard');
 
-    expect(onResult).toHaveBeenCalledWith(false);
+    expect(handleResult).toHaveBeenCalledWith(false);
   });
 });
 
 describe('blockMember', () => {
   test('blocks after confirmation', async () => {
     fakeServer.respond('POST /blocks');
-    const onResult = await startAction('blockMember');
+    const handleResult = await startAction('blockMember');
 
     await answerDialog('Block');
 
-    await waitFor(() => expect(onResult).toHaveBeenCalledWith(true));
+    await waitFor(() => expect(handleResult).toHaveBeenCalledWith(true));
     expect(fakeServer.getRequests('POST /blocks')[0].body).toEqual({ blockedId: 'user-yuki' });
   });
 
   test('sends nothing when cancelled', async () => {
-    const onResult = await startAction('blockMember');
+    const handleResult = await startAction('blockMember');
 
     await answerDialog('Cancel');
 
-    expect(onResult).toHaveBeenCalledWith(false);
+    expect(handleResult).toHaveBeenCalledWith(false);
     expect(fakeServer.getRequests('POST /blocks')).toEqual([]);
   });
 
   test('explains a block that did not reach the server', async () => {
-    const onResult = await startAction('blockMember');
+    const handleResult = await startAction('blockMember');
 
     await answerDialog('Block');
 
     expect(await screen.findByText(/We can’t reach Same Moon/)).toBeOnTheScreen();
-    expect(onResult).toHaveBeenCalledWith(false);
+    expect(handleResult).toHaveBeenCalledWith(false);
   });
 });

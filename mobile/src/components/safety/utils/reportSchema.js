@@ -6,7 +6,7 @@ import { countCodePoints } from '../../../utils/text';
 export const MAX_NOTE_LENGTH = catalog.limits.ReportRequest.note.maxLength;
 
 export const reportSchema = object({
-  reason: string().required(),
+  reason: string().required('safety.reasonRequired'),
   note: string()
     .trim()
     .test((note) => countCodePoints(note) <= MAX_NOTE_LENGTH),

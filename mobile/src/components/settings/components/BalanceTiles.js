@@ -13,11 +13,11 @@ import useBoostCountdown from '../../store/hooks/useBoostCountdown';
 
 const INFINITY_SIGN = '∞';
 
-const BalanceTile = ({ icon, iconColor, label, value, spokenValue = value, onPress }) => {
+const BalanceTile = ({ icon, iconColor, label, value, accessibleValue = value, onPress }) => {
   const styles = useStyles(createStyles);
 
   return (
-    <AppPressable aria-label={`${label}, ${spokenValue}`} onPress={onPress} style={styles.tile}>
+    <AppPressable aria-label={`${label}, ${accessibleValue}`} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={22} color={iconColor} />
       <AppText variant="title" maxFontSizeMultiplier={1.4} style={styles.value}>
         {value}
@@ -45,7 +45,7 @@ const BalanceTiles = () => {
         iconColor="accentIcon"
         label={t('settings.likesLeft')}
         value={hasUnlimitedLikes ? INFINITY_SIGN : formatNumber(likesRemaining)}
-        spokenValue={hasUnlimitedLikes ? t('catalog.tiers.unlimited') : undefined}
+        accessibleValue={hasUnlimitedLikes ? t('catalog.tiers.unlimited') : undefined}
         onPress={() =>
           navigation.navigate('Store', likesRemaining === 0 ? { reason: 'likes' } : {})
         }

@@ -7,7 +7,7 @@ import { MINUTES_PER_DAY } from '../../../utils/timeZones';
 import AppText from '../../layout/AppText';
 
 const STEP_MINUTES = 30;
-const STEPS = Array.from(
+const MINUTE_OPTIONS = Array.from(
   { length: MINUTES_PER_DAY / STEP_MINUTES },
   (_, index) => index * STEP_MINUTES,
 );
@@ -17,7 +17,7 @@ const MinuteOfDayPicker = ({ label, value, onChange }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { formatMinuteOfDay } = useTimeFormat();
-  const options = [...new Set([...STEPS, value])].sort((first, second) => first - second);
+  const options = [...new Set([...MINUTE_OPTIONS, value])].sort((first, second) => first - second);
 
   return (
     <View style={styles.field}>
@@ -32,7 +32,7 @@ const MinuteOfDayPicker = ({ label, value, onChange }) => {
           onValueChange={(_, index) => onChange(options[index])}
           dropdownIconColor={colors.textMuted}
           style={styles.picker}
-          itemStyle={styles.wheel}
+          itemStyle={styles.pickerItem}
         >
           {options.map((minute) => (
             <Picker.Item key={minute} label={formatMinuteOfDay(minute)} value={minute} />
@@ -61,5 +61,5 @@ const createStyles = ({ colors, radii, sizes, spacing, typography }) =>
       color: colors.text,
       backgroundColor: colors.inputBackground,
     },
-    wheel: { height: 132, fontSize: typography.lead.fontSize, color: colors.text },
+    pickerItem: { height: 132, fontSize: typography.lead.fontSize, color: colors.text },
   });

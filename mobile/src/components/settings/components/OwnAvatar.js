@@ -2,12 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import useAccount from '../../../state/hooks/useAccount';
 import { useStyles } from '../../../theme';
+import { listUsablePhotos } from '../../../utils/photos';
 import Avatar from '../../layout/Avatar';
 
 /** The member's main photo, which can still be awaiting approval. */
 const OwnAvatar = ({ size }) => {
   const styles = useStyles(createStyles);
-  const photo = useAccount().photos.find(({ moderation }) => moderation !== 'rejected');
+  const [photo] = listUsablePhotos(useAccount());
 
   return (
     <Avatar

@@ -8,14 +8,15 @@ import { selectDeviceState, updateDeviceState } from '../../../state/deviceSlice
 import { getDeviceTimeZone, getTimeZoneCity } from '../../../utils/timeZones';
 import useAccountSetting from './useAccountSetting';
 
-const selectCanOffer = (state) => selectIsAppActive(state) && selectIsSocketConnected(state);
+const selectIsActiveAndOnline = (state) =>
+  selectIsAppActive(state) && selectIsSocketConnected(state);
 
 /** Offers to update the account's time zone, once for each change of the device's zone. */
 const useTimeZoneOffer = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const canOffer = useSelector(selectCanOffer);
+  const isActiveAndOnline = useSelector(selectIsActiveAndOnline);
   const { lastTimeZone } = useSelector(selectDeviceState);
   const [accountTimeZone, saveTimeZone] = useAccountSetting('timeZone');
 
@@ -37,8 +38,8 @@ const useTimeZoneOffer = () => {
   });
 
   useEffect(() => {
-    if (canOffer) offerChangedTimeZone();
-  }, [canOffer]);
+    if (isActiveAndOnline) offerChangedTimeZone();
+  }, [isActiveAndOnline]);
 };
 
 export default useTimeZoneOffer;

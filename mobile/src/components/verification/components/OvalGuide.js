@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedProps,
   useSharedValue,
   withTiming,
@@ -39,7 +40,12 @@ const OvalGuide = ({ isScanning }) => {
   }));
 
   useEffect(() => {
-    const timing = { duration: HEAD_TURN_DURATION_MS, easing: Easing.linear };
+    // With reduced motion, the outline would be full before the head-turn frame is taken.
+    const timing = {
+      duration: HEAD_TURN_DURATION_MS,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    };
     progress.set(isScanning ? withTiming(1, timing) : 0);
   }, [isScanning, progress]);
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import useAccount from '../../../state/hooks/useAccount';
+import { hasEnoughApprovedPhotos } from '../../../utils/photos';
 import Button from '../../layout/Button';
 import EmptyState from '../../layout/EmptyState';
 import useAnnouncement from '../../layout/hooks/useAnnouncement';
-import { hasEnoughApprovedPhotos } from '../../safety/utils/accountVisibility';
 import BadgedPortrait from './BadgedPortrait';
 import VerificationIntro from './VerificationIntro';
 

@@ -1,5 +1,0 @@
-import ChatScreen from '../components/conversations/ChatScreen';
-
-const conversationScreens = [{ name: 'Chat', component: ChatScreen }];
-
-export default conversationScreens;
