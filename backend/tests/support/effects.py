@@ -24,6 +24,12 @@ async def pop_task(runtime):
     return None
 
 
+@pytest.fixture(autouse=True)
+def remove_coalescing_delay(monkeypatch):
+    """A test's request waits for its effects, and so would wait out each interval."""
+    monkeypatch.setattr("app.task_queue.COALESCING_INTERVAL_SECONDS", 0)
+
+
 @pytest.fixture
 def run_task(runtime):
     """Run one task by name, as beat would."""

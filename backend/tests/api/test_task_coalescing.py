@@ -1,6 +1,13 @@
 import asyncio
 
+import pytest
+
 from app.task_names import TaskName
+
+
+@pytest.fixture
+def remove_coalescing_delay():
+    """Override the automatic fixture, so that these tests use the real interval."""
 
 
 async def test_burst_of_requests_publishes_one_task(runtime, run_tasks):
