@@ -1,12 +1,4 @@
-from app.tasks import (
-    accounts,
-    auth,
-    billing,
-    moderation,
-    notifications,
-    photos,
-    translations,
-)
+from app.tasks import accounts, auth, billing, moderation, notifications, photos, translations
 
 TASKS = [
     *accounts.TASKS,

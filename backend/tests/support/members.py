@@ -9,15 +9,7 @@ import pytest
 from sqlalchemy import insert
 
 from app.clock import get_now
-from app.models import (
-    Allowance,
-    Like,
-    Match,
-    MatchParticipant,
-    Photo,
-    Preferences,
-    User,
-)
+from app.models import Allowance, Like, Match, MatchParticipant, Photo, Preferences, User
 from app.models.enums import Gender, LikeState, PhotoModeration, Tier
 from app.services.accounts.local_time import get_next_midnight
 from app.services.auth.identities import hash_identity

@@ -1,9 +1,7 @@
 """Closes an account at once. `account_erasure` later removes the data of a deleted one."""
 
 from app.clock import get_now
-from app.models import (
-    User,
-)
+from app.models import User
 from app.models.enums import UserStatus
 from app.services.auth.sessions import revoke_user_sessions
 from app.services.chat.match_ending import end_all_matches
