@@ -1,12 +1,8 @@
 import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
 import { APP_URL, USES_DEV_STACK } from './support/environment';
 import { servers } from './support/servers';
-
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
 const findChromium = () =>
   execSync(
@@ -14,25 +10,22 @@ const findChromium = () =>
     { encoding: 'utf8' },
   ).trim();
 
-const screenshotProjects = [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT].flatMap((viewport) =>
-  ['light', 'dark'].map((colorScheme) => ({
-    name: `screens-${viewport.width}-${colorScheme}`,
-    testDir: 'screens',
-    use: { viewport, colorScheme },
-  })),
-);
+// A test tagged @exclusive makes the server's translator fail, so it runs before the others.
+const buildProjects = (testDir) => [
+  { name: `${testDir}-exclusive`, testDir, grep: /@exclusive/, workers: 1 },
+  { name: testDir, testDir, grepInvert: /@exclusive/, dependencies: [`${testDir}-exclusive`] },
+];
 
 export default defineConfig({
   outputDir: 'output/results',
-  // The tests share the server's fakes and one age cohort.
-  workers: 1,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
     baseURL: APP_URL,
-    viewport: PHONE_VIEWPORT,
+    viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
@@ -41,6 +34,6 @@ export default defineConfig({
       args: ['--use-fake-device-for-media-stream'],
     },
   },
-  projects: [{ name: 'tests', testDir: 'tests' }, ...screenshotProjects],
+  projects: ['tests', 'screens'].flatMap(buildProjects),
   webServer: USES_DEV_STACK ? [] : servers,
 });

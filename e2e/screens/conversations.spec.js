@@ -1,34 +1,14 @@
-import { createMatch, sendMessages } from '../support/api';
-import {
-  getMessageInput,
-  getMessageList,
-  longPress,
-  openChat,
-  openMatches,
-  typeAndSend,
-} from '../support/chat';
-import { API_PORT, API_URL } from '../support/environment';
+import { createMatch, proposeCall, sendMessages, setCallState } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import { getButton } from '../support/settings';
-
-const HOUR_MS = 60 * 60 * 1000;
-const MATCHES_ROUTE = `${API_URL}/matches`;
-const MESSAGES_ROUTE = `${API_URL}/conversations/*/messages*`;
+import { longPress, submitMessage } from '../support/input';
+import { getButton, getMessageInput, getMessageList } from '../support/locators';
+import { answerDialog, openChat, openTab } from '../support/navigation';
+import { holdRequests, SOCKET_URL_PATTERN } from '../support/network';
+import { captureScreen, captureState } from '../support/screenshots';
 
 let mateo;
 let yuki;
 let conversationId;
-
-const captureState = async (page, name, expectedText) => {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-};
-
-const proposeCall = (proposer) => {
-  const startsAt = new Date((Math.floor(Date.now() / HOUR_MS) + 21) * HOUR_MS);
-  return proposer.callApi(`POST /conversations/${conversationId}/calls`, { startsAt });
-};
 
 test.beforeEach(async ({ createMember }) => {
   mateo = await createMember('mateo', { language: 'en' });
@@ -54,21 +34,24 @@ test('matches and chat', async ({ createMember, openApp }) => {
     '東京から札幌まで。8時間で駅弁3つ🍱',
     '週末に電話しませんか？',
   ]);
-  const { callProposalId } = await proposeCall(mateo);
-  await yuki.callApi(`PATCH /calls/${callProposalId}`, { state: 'accepted' });
+  await setCallState(yuki, await proposeCall(mateo, conversationId), 'accepted');
   await sendMessages(yuki, conversationId, ['楽しみです！おやすみ']);
   const page = await openApp(mateo);
 
-  await openMatches(page);
+  await openTab(page, 'matches');
   await captureState(page, 'matches', 'New matches');
   await openChat(page, 'Yuki');
-  await typeAndSend(page, 'Sleep well 🌙');
+  await submitMessage(page, 'Sleep well 🌙');
   await captureState(page, 'chat', /^Sent /);
   await longPress(getMessageList(page).getByText('Sleep well'));
   await captureState(page, 'chat-message-menu', 'Copy');
   await getButton(page, 'Check translation').click();
   await captureState(page, 'chat-translation-check', '[en] [ja] Sleep well');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Cancel call').click();
+  await captureState(page, 'call-cancel-dialog', 'Cancel this call date?');
+  await answerDialog(page, 'Cancel call');
+  await captureState(page, 'call-cancelled', 'Call date cancelled');
   await getButton(page, 'Language you write in').click();
   await captureState(page, 'chat-writing-language', 'Deutsch');
   await getButton(page, 'Close').click();
@@ -80,7 +63,7 @@ test('matches and chat', async ({ createMember, openApp }) => {
 
 test('call dates and chat states', async ({ openApp }) => {
   const page = await openApp(mateo);
-  await openMatches(page);
+  await openTab(page, 'matches');
   await captureState(page, 'matches-without-messages', 'No messages yet');
   await openChat(page, 'Yuki');
   await captureState(page, 'chat-empty', 'You matched with Yuki');
@@ -90,11 +73,11 @@ test('call dates and chat states', async ({ openApp }) => {
   await captureState(page, 'call-custom-time', 'Your time');
   await getButton(page, 'Close').click();
 
-  await proposeCall(yuki);
+  await proposeCall(yuki, conversationId);
   await sendMessages(yuki, conversationId, ['ここに送って DE89 3704 0044 0532 0130 00']);
   await captureState(page, 'chat-scam-warning', 'Never send money');
   await page.context().setOffline(true);
-  await typeAndSend(page, 'My train is in a tunnel');
+  await submitMessage(page, 'My train is in a tunnel');
   await getMessageInput(page).fill('This is a long letter. '.repeat(88));
   await captureState(page, 'chat-offline-long-text', 'too long');
   await yuki.callApi(`DELETE /matches/${conversationId}`);
@@ -104,50 +87,48 @@ test('call dates and chat states', async ({ openApp }) => {
   await captureState(page, 'matches-empty', 'No matches yet');
 });
 
-test('conversation loading and errors', async ({ openApp }) => {
+test('matches loading and error', async ({ createDevice }) => {
+  const page = await createDevice(mateo);
+  const failRequests = await holdRequests(page, '/matches');
+  await page.goto('/');
+
+  await openTab(page, 'matches');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'matches-loading');
+  failRequests();
+  await captureState(page, 'matches-error', 'Retry');
+});
+
+test('chat loading and errors', async ({ createDevice }) => {
   await sendMessages(yuki, conversationId, ['おはよう']);
-  const page = await openApp(mateo);
-  const pendingRoutes = [];
-  const refusePendingRoutes = () =>
-    Promise.all(
-      pendingRoutes
-        .splice(0)
-        .map((route) => route.fulfill({ status: 500, json: { code: 'internal_error' } })),
-    );
-  await page.route(MATCHES_ROUTE, (route) => pendingRoutes.push(route));
-  await page.route(MESSAGES_ROUTE, (route) => pendingRoutes.push(route));
+  const page = await createDevice(mateo);
+  const failRequests = await holdRequests(page, '/conversations/*/messages*');
   // The server refuses a message without its language.
-  await page.routeWebSocket(new RegExp(`:${API_PORT}/`), (socket) => {
+  await page.routeWebSocket(SOCKET_URL_PATTERN, (socket) => {
     const server = socket.connectToServer();
     socket.onMessage((frame) => server.send(frame.replace('"language"', '"omitted"')));
   });
-  await page.addInitScript(() => localStorage.removeItem('persist:api'));
-  await page.reload();
+  await page.goto('/');
 
-  await openMatches(page);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'matches-loading');
-  await refusePendingRoutes();
-  await captureState(page, 'matches-error', 'Retry');
-  await page.unroute(MATCHES_ROUTE);
-  await getButton(page, 'Retry').click();
   await openChat(page, 'Yuki');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'chat-loading');
-  await refusePendingRoutes();
-  await typeAndSend(page, 'Good morning!');
-  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
-  await captureScreen(page, 'chat-failed-message');
+  failRequests();
+  await captureState(page, 'chat-error', 'Retry');
+  await submitMessage(page, 'Good morning!');
+  await captureState(page, 'chat-failed-message', 'Delete');
+  await getButton(page, 'Delete').click();
+  await captureState(page, 'chat-delete-dialog', 'Delete this message?');
 });
 
-test('translation states', async ({ openApp, setFakes }) => {
+test('translation states @exclusive', async ({ openApp, setFakes }) => {
   const page = await openApp(mateo);
   await openChat(page, 'Yuki');
   await sendMessages({ ...yuki, language: 'ar' }, conversationId, [
     'أتعلم العربية منذ سنة، فما رأيك في مستواي حتى الآن؟',
   ]);
   await getMessageList(page).getByText('Show original').click();
-  await typeAndSend(page, 'You write it beautifully');
+  await submitMessage(page, 'You write it beautifully');
   await expect(page.getByText(/^Sent /)).toBeVisible();
   await getMessageList(page).getByText('You write it beautifully').click();
 
@@ -156,7 +137,7 @@ test('translation states', async ({ openApp, setFakes }) => {
   await setFakes({ translator: 'failing' });
   await sendMessages(yuki, conversationId, [`予約番号は ${suffix} です`]);
   await captureState(page, 'chat-translation-failed', 'Not translated');
-  await setFakes({ translator: 'slow' });
+  await setFakes({ translator: 'slow', translatorDelaySeconds: 8 });
   await getMessageList(page).getByText('Not translated').click();
   await captureState(page, 'chat-translation-pending', 'Translating…');
 });

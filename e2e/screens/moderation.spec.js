@@ -1,18 +1,10 @@
-import { createMatch, sendMessages } from '../support/api';
-import { API_URL } from '../support/environment';
+import { createMatch, createReport, decideReport, sendMessages } from '../support/api';
 import { expect, test, TEST_AGE } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import {
-  answerDialog,
-  clickRow,
-  decideReport,
-  fileReport,
-  getButton,
-  getHeading,
-  openSetting,
-} from '../support/settings';
-
-const REPORTS_URL = `${API_URL}/moderation/reports`;
+import { scrollToElement } from '../support/input';
+import { getButton, getHeading } from '../support/locators';
+import { answerDialog, clickRow, openSetting } from '../support/navigation';
+import { holdRequests, stubResponse } from '../support/network';
+import { captureScreen, captureState } from '../support/screenshots';
 
 let moderator;
 let page;
@@ -27,21 +19,24 @@ test.beforeEach(async ({ createMember, openApp }) => {
 test('a report and its decision', async ({ createMember }) => {
   const marco = await createMember('marco');
   const zofia = await createMember('zofia');
-  await fileReport(await createMember('lena'), marco, { reason: 'fake_profile' });
+  await createReport(await createMember('lena'), marco, { reason: 'fake_profile' });
   await decideReport(moderator, marco, { action: 'warn' });
   const conversationId = await createMatch(marco, zofia);
   await sendMessages(marco, conversationId, ['Puoi mandarmi 400 € con Western Union?']);
   await sendMessages(zofia, conversationId, ['Nie, przykro mi.']);
-  await fileReport(zofia, marco, { context: 'chat', note: 'Poprosił o pieniądze drugiego dnia.' });
+  await createReport(zofia, marco, {
+    context: 'chat',
+    note: 'Poprosił o pieniądze drugiego dnia.',
+  });
 
   await openSetting(page, 'Moderator queue');
   await expect(page.getByText(`Marco, ${TEST_AGE}`).last()).toBeVisible();
   await captureScreen(page, 'moderation-reports');
   await clickRow(page, `Marco, ${TEST_AGE}`);
-  await expect(page.getByText('Payment details')).toBeVisible();
-  await captureScreen(page, 'moderation-report');
-  await page.getByRole('button', { name: /^Fake profile/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'moderation-report-history');
+  await captureState(page, 'moderation-report', 'Payment details');
+  await captureScreen(page, 'moderation-report-history', () =>
+    scrollToElement(getHeading(page, 'Earlier reports')),
+  );
 
   await getButton(page, 'Photo 1').click();
   await captureScreen(page, 'moderation-report-photo');
@@ -56,14 +51,15 @@ test('a report and its decision', async ({ createMember }) => {
   await captureScreen(page, 'moderation-ban-dialog');
   await decideReport(await createMember('robin'), marco, { action: 'suspend' });
   await answerDialog(page, 'Ban');
-  await expect(page.getByText('Decision: Suspend')).toBeVisible();
-  await captureScreen(page, 'moderation-already-decided');
+  await captureState(page, 'moderation-already-decided', 'Decision: Suspend');
 
   await getButton(page, 'Back').click();
   await openQueue('Suspensions');
   await expect(getButton(page, 'Lift suspension').first()).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'moderation-suspensions');
+  await getButton(page, 'Lift suspension').first().click();
+  await captureState(page, 'moderation-lift-dialog', 'Lift this suspension?');
 });
 
 test('seeded photos and verifications', async () => {
@@ -71,6 +67,9 @@ test('seeded photos and verifications', async () => {
   await openQueue('Verifications');
   await expect(getHeading(page, 'Selfie').first()).toBeVisible();
   await captureScreen(page, 'moderation-verifications');
+  await getButton(page, 'Reject').first().click();
+  await captureState(page, 'moderation-verifications-reject', 'Reject this selfie?');
+  await answerDialog(page, 'Cancel');
 
   await openQueue('Photos');
   await expect(getButton(page, 'Approve').first()).toBeVisible();
@@ -81,19 +80,16 @@ test('seeded photos and verifications', async () => {
 });
 
 test('loading, error and empty queue', async () => {
-  const heldRoute = new Promise((resolve) => page.route(REPORTS_URL, resolve, { times: 1 }));
+  const failRequests = await holdRequests(page, '/moderation/reports');
   await openSetting(page, 'Moderator queue');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'moderation-loading');
 
-  await (await heldRoute).fulfill({ status: 500, json: { code: 'internal_error' } });
+  failRequests();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'moderation-error');
 
-  await page.route(REPORTS_URL, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await stubResponse(page, '/moderation/reports', { json: { items: [], nextCursor: null } });
   await getButton(page, 'Retry').click();
-  await expect(getHeading(page, 'All clear')).toBeVisible();
-  await captureScreen(page, 'moderation-empty');
+  await captureState(page, 'moderation-empty', 'All clear');
 });

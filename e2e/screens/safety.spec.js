@@ -1,17 +1,9 @@
-import { createMatch } from '../support/api';
-import { openChat } from '../support/chat';
+import { createMatch, createReport, decideReport } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import {
-  answerDialog,
-  clickRow,
-  decideReport,
-  fileReport,
-  getButton,
-  getHeading,
-  openProfileTab,
-  openSetting,
-} from '../support/settings';
+import { getButton } from '../support/locators';
+import { answerDialog, clickRow, openChat, openSetting, openTab } from '../support/navigation';
+import { holdRequests } from '../support/network';
+import { captureScreen, captureState } from '../support/screenshots';
 
 let noah;
 let emma;
@@ -24,17 +16,24 @@ test.beforeEach(async ({ createMember }) => {
 test('empty lists and safety tips', async ({ openApp }) => {
   const page = await openApp(noah);
   await openSetting(page, 'Blocked people');
-  await expect(getHeading(page, 'You haven’t blocked anyone')).toBeVisible();
-  await captureScreen(page, 'safety-blocked-empty');
+  await captureState(page, 'safety-blocked-empty', 'You haven’t blocked anyone');
   await getButton(page, 'Back').click();
 
   await openSetting(page, 'Account and privacy', 'Recently ended matches');
-  await expect(getHeading(page, 'No recently ended matches')).toBeVisible();
-  await captureScreen(page, 'safety-ended-empty');
+  await captureState(page, 'safety-ended-empty', 'No recently ended matches');
 
   await getButton(page, 'Safety tips').click();
-  await expect(page.getByText('Never send money')).toBeVisible();
-  await captureScreen(page, 'safety-tips');
+  await captureState(page, 'safety-tips', 'Never send money');
+});
+
+test('list loading and error', async ({ openApp }) => {
+  const page = await openApp(noah);
+  const failRequests = await holdRequests(page, '/blocks*');
+  await openSetting(page, 'Blocked people');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'safety-blocked-loading');
+  failRequests();
+  await captureState(page, 'safety-blocked-error', 'Retry');
 });
 
 test('block and report', async ({ createMember, openApp }) => {
@@ -52,6 +51,9 @@ test('block and report', async ({ createMember, openApp }) => {
   await expect(getButton(page, 'Unblock')).toHaveCount(2);
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'safety-blocked');
+  await getButton(page, 'Unblock').last().click();
+  await captureState(page, 'safety-unblock-dialog', 'You may see each other again');
+  await answerDialog(page, 'Cancel');
   await getButton(page, 'Back').click();
 
   await openSetting(page, 'Account and privacy', 'Recently ended matches');
@@ -60,14 +62,12 @@ test('block and report', async ({ createMember, openApp }) => {
 
   await clickRow(page, 'Report');
   await getButton(page, 'Send report').click();
-  await expect(page.getByText('Choose a reason.')).toBeVisible();
-  await captureScreen(page, 'safety-report-invalid');
+  await captureState(page, 'safety-report-invalid', 'Choose a reason.');
   await page.getByRole('radio', { name: 'Scam' }).click();
   await page.getByRole('textbox').fill('Asked for money on the second day.');
   await captureScreen(page, 'safety-report');
   await getButton(page, 'Send report').click();
-  await expect(page.getByText('Our team will review this.')).toBeVisible();
-  await captureScreen(page, 'safety-report-sent');
+  await captureState(page, 'safety-report-sent', 'Our team will review this.');
   await decideReport(await createMember('robin'), emma, { action: 'dismiss' });
 });
 
@@ -75,20 +75,18 @@ test('notices and banners', async ({ createMember, openApp }) => {
   const moderator = await createMember('robin');
   const { photos } = await noah.callApi('GET /me');
   const page = await openApp(noah);
-  await openProfileTab(page);
+  await openTab(page, 'profile');
   const applyDecision = async (reason, decision) => {
-    await fileReport(await createMember('maya'), noah, { reason });
+    await createReport(await createMember('maya'), noah, { reason });
     await decideReport(moderator, noah, decision);
   };
 
   await applyDecision('harassment', { action: 'warn' });
-  await expect(getHeading(page, 'A warning from our team')).toBeVisible();
-  await captureScreen(page, 'safety-warning');
+  await captureState(page, 'safety-warning', 'A warning from our team');
   await answerDialog(page, 'I understand');
 
   await applyDecision('inappropriate_photo', { action: 'remove_photo', photoId: photos[1].id });
-  await expect(getHeading(page, 'We removed one of your photos')).toBeVisible();
-  await captureScreen(page, 'safety-photo-removed');
+  await captureState(page, 'safety-photo-removed', 'We removed one of your photos');
   await answerDialog(page, 'I understand');
   await expect(getButton(page, 'Add photos')).toBeVisible();
   await captureScreen(page, 'safety-photos-needed');

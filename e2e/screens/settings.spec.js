@@ -1,26 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { setAppFake } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import {
-  answerDialog,
-  clickRow,
-  getButton,
-  getHeading,
-  openProfileTab,
-  openSetting,
-  setAppFake,
-} from '../support/settings';
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+import { scrollToElement } from '../support/input';
+import { getButton, getHeading } from '../support/locators';
+import { answerDialog, clickRow, openSetting, openTab } from '../support/navigation';
+import { captureScreen, captureState } from '../support/screenshots';
 
 test('profile tab', async ({ createMember, openApp }) => {
   const mateo = await createMember('mateo', { language: 'en', likesUsedToday: 3, boostBalance: 1 });
   await mateo.callApi('POST /boosts/activate', { activationId: randomUUID() });
   const page = await openApp(mateo);
-  await openProfileTab(page);
-  await expect(page.getByText('Likes left')).toBeVisible();
-  await captureScreen(page, 'settings-profile-tab');
+  await openTab(page, 'profile');
+  await captureState(page, 'settings-profile-tab', 'Likes left');
 
   await page.context().setOffline(true);
   await expect(page.getByRole('status')).toBeVisible();
@@ -36,7 +28,7 @@ test('profile tab of a paused member with a long name', async ({ createMember, o
   });
   await member.callApi('PATCH /me', { paused: true });
   const page = await openApp(member);
-  await openProfileTab(page);
+  await openTab(page, 'profile');
   await expect(getButton(page, 'Resume')).toBeVisible();
   await captureScreen(page, 'settings-profile-tab-paused');
 });
@@ -44,12 +36,13 @@ test('profile tab of a paused member with a long name', async ({ createMember, o
 test('edit profile', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember('noah', { verified: true }));
   await openSetting(page, 'Edit profile');
-  await expect(getHeading(page, 'Photos')).toBeVisible();
-  await captureScreen(page, 'settings-edit');
-  await scrollToTop(getHeading(page, 'About you'));
-  await captureScreen(page, 'settings-edit-about');
-  await scrollToTop(getHeading(page, 'Handling distance'));
-  await captureScreen(page, 'settings-edit-distance');
+  await captureState(page, 'settings-edit', 'Photos');
+  await captureScreen(page, 'settings-edit-about', () =>
+    scrollToElement(getHeading(page, 'About you')),
+  );
+  await captureScreen(page, 'settings-edit-distance', () =>
+    scrollToElement(getHeading(page, 'Handling distance')),
+  );
 
   await getButton(page, 'Preview').click();
   await captureScreen(page, 'settings-edit-preview');
@@ -60,10 +53,12 @@ test('edit profile', async ({ createMember, openApp }) => {
   await answerDialog(page, 'Cancel');
 
   await page.getByRole('textbox', { name: 'Year' }).fill('2020');
-  await scrollToTop(getHeading(page, 'Photos'));
+  await scrollToElement(getHeading(page, 'Photos'));
   await getButton(page, 'Save').click();
   await expect(page.getByText('You must be 18 or older')).toBeInViewport();
   await captureScreen(page, 'settings-edit-invalid');
+  await getButton(page, 'Back').click();
+  await captureState(page, 'settings-edit-discard', 'Discard your changes?');
 });
 
 test('language, time zone and hours', async ({ createMember, openApp }) => {
@@ -77,9 +72,24 @@ test('language, time zone and hours', async ({ createMember, openApp }) => {
   await expect(getButton(page, 'Update time zone')).toBeVisible();
   await captureScreen(page, 'settings-time');
   await getButton(page, 'Update time zone').click();
+  await clickRow(page, 'Time zone');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await captureScreen(page, 'settings-time-zones');
+  await getButton(page, 'Close').click();
   await page.getByLabel('Until').selectOption(String(8 * 60));
-  await expect(page.getByText('Choose different start and end times.')).toBeVisible();
-  await captureScreen(page, 'settings-time-invalid');
+  await captureState(page, 'settings-time-invalid', 'Choose different start and end times.');
+});
+
+test('time zone offer', async ({ createMember, openApp }) => {
+  const homePage = await openApp(await createMember('noah'));
+  await homePage.waitForFunction(() =>
+    localStorage.getItem('persist:device')?.includes('America/'),
+  );
+  const storageState = await homePage.context().storageState();
+
+  const page = await openApp(null, { storageState, timezoneId: 'Asia/Tokyo' });
+
+  await captureState(page, 'settings-time-zone-offer', 'In a new time zone?');
 });
 
 test('notifications', async ({ createMember, openApp }) => {
@@ -96,16 +106,14 @@ test('notifications', async ({ createMember, openApp }) => {
 test('account and privacy', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember('noah'));
   await openSetting(page, 'Account and privacy');
-  await expect(getHeading(page, 'Safety and help')).toBeVisible();
-  await captureScreen(page, 'settings-account');
+  await captureState(page, 'settings-account', 'Safety and help');
 
   await clickRow(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out');
   await answerDialog(page, 'Cancel');
 
   await clickRow(page, 'Delete account');
-  await expect(getHeading(page, 'Before you go')).toBeVisible();
-  await captureScreen(page, 'settings-delete');
+  await captureState(page, 'settings-delete', 'Before you go');
   await getButton(page, 'Delete account').click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'settings-delete-dialog');

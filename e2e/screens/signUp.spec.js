@@ -1,13 +1,14 @@
-import { API_URL } from '../support/environment';
-import { expect } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import { getButton, getHeading } from '../support/settings';
+import { createSession } from '../support/api';
+import { getAppText } from '../support/appText';
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { answerDialog } from '../support/navigation';
+import { holdRequests, stubResponse } from '../support/network';
+import { captureScreen, captureState } from '../support/screenshots';
 import {
   advanceToStep,
-  createSession,
   createStepAnswers,
   readDemoPhoto,
-  test,
   uploadPhotos,
   waitForStep,
 } from '../support/signUp';
@@ -37,21 +38,31 @@ test('sign-in', async ({ openApp, createPhone }) => {
   await getButton(page, 'Send code').click();
   await page.getByLabel('Six-digit code').fill('482');
   await captureScreen(page, 'auth-code');
+  await page.getByLabel('Six-digit code').fill('482000');
+  await captureState(page, 'auth-code-error', 'That code isn’t right');
+});
+
+test('restart for a right-to-left language', async ({ openApp }) => {
+  const page = await openApp(null);
+  await getButton(page, 'Language, English').click();
+  await page.getByRole('searchbox').fill('arabic');
+  await page.getByRole('radio').click();
+  await captureState(page, 'auth-restart-dialog', getAppText('common.restartTitle', 'ar'));
 });
 
 test('account loading, failure and ban', async ({ openApp }) => {
   const page = await openApp(null);
-  const accountRequest = new Promise((resolve) => page.route(`${API_URL}/me`, resolve));
+  const failRequests = await holdRequests(page, '/me');
   await getButton(page, 'Sign in with Apple').click();
   await expect(page.getByLabel('Loading')).toBeVisible();
   await captureScreen(page, 'auth-account-loading');
 
-  await (await accountRequest).fulfill({ status: 500, json: { code: 'internal_error' } });
+  failRequests();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'auth-account-error');
 
   const ban = { code: 'account_banned', banReason: 'scam', supportEmail: 'support@example.com' };
-  await page.route(`${API_URL}/me`, (route) => route.fulfill({ status: 401, json: ban }));
+  await stubResponse(page, '/me', { status: 401, json: ban });
   await page.reload();
   await expect(getButton(page, 'Contact support')).toBeVisible();
   await captureScreen(page, 'auth-banned');
@@ -67,8 +78,20 @@ test('onboarding steps', async ({ openApp, createPhone }) => {
     await page.getByRole('button', { name: /^(Continue|Looks good)$/ }).click();
   }
 
-  await expect(getHeading(page, 'Preferences')).toBeVisible();
-  await captureScreen(page, 'preferences-new-member');
+  await captureState(page, 'preferences-new-member', 'Preferences');
+});
+
+test('onboarding errors', async ({ openApp, createPhone }) => {
+  const page = await openApp(await createSession(createPhone()));
+  await getButton(page, 'Back').click();
+  await captureState(page, 'onboarding-leave-dialog', 'Leave sign-up?');
+  await answerDialog(page, 'Cancel');
+
+  await advanceToStep(page, 'birthDate');
+  await createStepAnswers(page).birthDate();
+  await page.getByRole('textbox', { name: 'Year' }).fill('2020');
+  await getButton(page, 'Continue').click();
+  await captureState(page, 'onboarding-underage', 'You must be 18 or older');
 });
 
 test('onboarding photo states', async ({ openApp, createPhone }) => {
@@ -77,8 +100,7 @@ test('onboarding photo states', async ({ openApp, createPhone }) => {
   await createStepAnswers(page).photos();
 
   await uploadPhotos(page, [readDemoPhoto('pablo-es-man-3.webp', 'reject.jpg')]);
-  await expect(page.getByText('Not added')).toBeVisible();
-  await captureScreen(page, 'onboarding-photo-rejected');
+  await captureState(page, 'onboarding-photo-rejected', 'Not added');
 
   await getButton(page, 'Photo 2').click();
   await expect(getButton(page, 'Make main photo')).toBeVisible();
@@ -89,7 +111,7 @@ test('onboarding photo states', async ({ openApp, createPhone }) => {
   await captureScreen(page, 'onboarding-photo-remove');
   await getButton(page, 'Cancel').click();
 
-  await page.route(`${API_URL}/photos`, () => {});
+  await holdRequests(page, '/photos');
   await uploadPhotos(page, [readDemoPhoto('pablo-es-man-3.webp')]);
   await expect(page.getByLabel('Uploading photo')).toBeVisible();
   await captureScreen(page, 'onboarding-photo-uploading');
@@ -114,6 +136,5 @@ test('preferences', async ({ openApp, createMember }) => {
   await page.getByRole('switch').click();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await page.context().setOffline(true);
-  await expect(page.getByText('You’re offline. Connect to continue.')).toBeVisible();
-  await captureScreen(page, 'preferences-offline');
+  await captureState(page, 'preferences-offline', 'You’re offline. Connect to continue.');
 });

@@ -1,7 +1,9 @@
-import { API_URL } from '../support/environment';
+import { setAppFake } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
-import { getButton, setAppFake } from '../support/settings';
+import { scrollToElement } from '../support/input';
+import { getButton } from '../support/locators';
+import { abortNextRequest } from '../support/network';
+import { captureScreen, captureState } from '../support/screenshots';
 
 let mateo;
 
@@ -14,51 +16,45 @@ test('store', async ({ openApp }) => {
   const page = await openApp(mateo);
   await setAppFake(page, 'billing', 'unavailable');
   await getButton(page, 'Like').click();
-  await expect(page.getByText('The Store isn’t available')).toBeVisible();
-  await captureScreen(page, 'store-unavailable');
+  await captureState(page, 'store-unavailable', 'The Store isn’t available');
 
   await setAppFake(page, 'billing', 'cancellation');
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Get Plus')).toBeVisible();
   await captureScreen(page, 'store-out-of-likes');
   await getButton(page, 'Get Plus').click();
-  await expect(page.getByText('Purchase cancelled')).toBeVisible();
-  await captureScreen(page, 'store-cancelled');
+  await captureState(page, 'store-cancelled', 'Purchase cancelled');
 
   await setAppFake(page, 'billing', 'failure');
   await getButton(page, 'Get Plus').click();
   await expect(page.getByText('didn’t go through')).toBeVisible();
-  await page.getByRole('link', { name: 'Terms' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'store-failed');
+  await captureScreen(page, 'store-failed', () =>
+    scrollToElement(page.getByRole('link', { name: 'Terms' })),
+  );
 
   await setAppFake(page, 'billing', 'success');
-  await page.route(`${API_URL}/purchases`, (route) => route.abort(), { times: 1 });
+  await abortNextRequest(page, '/purchases');
   await getButton(page, 'Get Plus').click();
-  await expect(page.getByText('Your purchase is safe')).toBeVisible();
-  await captureScreen(page, 'store-unrecorded');
+  await captureState(page, 'store-unrecorded', 'Your purchase is safe');
   await getButton(page, 'Retry').click();
-  await expect(page.getByText('Welcome to Plus')).toBeVisible();
-  await captureScreen(page, 'store-success');
+  await captureState(page, 'store-success', 'Welcome to Plus');
 
   await getButton(page, 'Continue').click();
   await getButton(page, 'Priority Like').click();
-  await expect(page.getByText('Active until')).toBeVisible();
-  await captureScreen(page, 'store-plus-member');
+  await captureState(page, 'store-plus-member', 'Active until');
 });
 
 test('boost', async ({ openApp }) => {
   const page = await openApp(mateo);
   await getButton(page, 'Boost').click();
-  await expect(page.getByText('Be seen first')).toBeVisible();
-  await captureScreen(page, 'boost-idle');
+  await captureState(page, 'boost-idle', 'Be seen first');
   await getButton(page, 'Boost my profile').click();
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'boost-active');
   await getButton(page, 'Add another hour').click();
   await captureScreen(page, 'boost-confirmation');
   await getButton(page, 'Continue').click();
-  await expect(page.getByText('1 more Boost starts next')).toBeVisible();
-  await captureScreen(page, 'boost-queued');
+  await captureState(page, 'boost-queued', '1 more Boost starts next');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'feed-boost');
 });

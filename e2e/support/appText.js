@@ -6,7 +6,9 @@ const LOCALES_DIRECTORY = path.resolve(__dirname, '../../mobile/src/i18n/locales
 const readCatalog = (language) =>
   JSON.parse(readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8'));
 
-const findText = (catalog, key) => key.split('.').reduce((node, name) => node?.[name], catalog);
-
-/** Returns the interface text for an i18next `key`. */
-export const getAppText = (key, language = 'en') => findText(readCatalog(language), key);
+/** Returns the interface text for an i18next `key`, with `values` in its placeholders. */
+export const getAppText = (key, language = 'en', values = {}) =>
+  key
+    .split('.')
+    .reduce((node, name) => node[name], readCatalog(language))
+    .replace(/{{(\w+)}}/g, (_, name) => values[name]);

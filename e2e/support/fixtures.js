@@ -1,11 +1,13 @@
+import { randomInt } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 
-import { callApi } from './api';
-import { APP_PORT, APP_URL } from './environment';
+import { buildMember, callApi, createSession, updatePreferences } from './api';
+import { buildSignedInStorage } from './deviceStorage';
+import { APP_PORT } from './environment';
 
-const TOKEN_STORAGE_KEY = 'sameMoon.token';
-// No seeded member has this age, so a feed restricted to it holds only the members of one test.
-export const TEST_AGE = Number(process.env.E2E_AGE ?? 40);
+// No seeded member and no other worker has this age, so a feed restricted to it holds only the
+// members of one test.
+export const TEST_AGE = 40 + Number(process.env.TEST_PARALLEL_INDEX ?? 0);
 
 const MEMBER_DEFAULTS = {
   age: TEST_AGE,
@@ -15,10 +17,8 @@ const MEMBER_DEFAULTS = {
   priorityLikeBalance: 0,
 };
 
-const buildStorageState = (token) => ({
-  cookies: [],
-  origins: [{ origin: APP_URL, localStorage: [{ name: TOKEN_STORAGE_KEY, value: token }] }],
-});
+// Any seven digits complete each prefix to a valid mobile number.
+const PHONE_PREFIXES = { EG: '+20100', ES: '+3461', JP: '+81901' };
 
 export const test = base.extend({
   /**
@@ -29,18 +29,28 @@ export const test = base.extend({
     const members = [];
     await provide(async (key, overrides) => {
       const values = { ...MEMBER_DEFAULTS, ...overrides };
-      const account = await callApi(`POST /dev/members/${key}`, values);
-      const member = { ...account, callApi: (route, body) => callApi(route, body, account.token) };
+      const member = buildMember(await callApi(`POST /dev/members/${key}`, values));
       members.push(member);
       if (values.age === TEST_AGE) {
-        const { preferences } = await member.callApi('GET /me');
-        const ageRange = { ageMin: TEST_AGE, ageMax: TEST_AGE };
-        await member.callApi('PUT /preferences', { ...preferences, ...ageRange });
+        await updatePreferences(member, { ageMin: TEST_AGE, ageMax: TEST_AGE });
       }
       return member;
     });
     // The request fails for a member whom the test has already deleted or banned.
     await Promise.allSettled(members.map((member) => member.callApi('DELETE /me')));
+  },
+
+  /** `createPhone('JP')` returns an unused number, whose account is deleted afterwards. */
+  createPhone: async ({}, provide) => {
+    const phones = [];
+    await provide((country = 'ES') => {
+      phones.push(`${PHONE_PREFIXES[country]}${randomInt(1_000_000, 10_000_000)}`);
+      return phones.at(-1);
+    });
+    for (const phone of phones) {
+      const member = await createSession(phone);
+      await member.callApi('DELETE /me');
+    }
   },
 
   /** `setFakes({ translator: 'failing' })` sets the server's fakes until the test ends. */
@@ -51,16 +61,16 @@ export const test = base.extend({
   },
 
   /**
-   * `openApp(member)` opens the app on a new device, signed in unless `member` is null. An uncaught
-   * exception on any device fails the test.
+   * `createDevice(member)` returns a blank page, which is signed in unless `member` is null. An
+   * uncaught exception on any device fails the test.
    */
-  openApp: async ({ browser }, provide) => {
+  createDevice: async ({ browser }, provide) => {
     const contexts = [];
     const pageErrors = [];
     await provide(async (member, contextOptions) => {
       const context = await browser.newContext({
         timezoneId: member?.timeZone,
-        storageState: member ? buildStorageState(member.token) : undefined,
+        storageState: member ? buildSignedInStorage(member.token) : undefined,
         ...contextOptions,
       });
       contexts.push(context);
@@ -68,11 +78,19 @@ export const test = base.extend({
       await context.routeWebSocket(new RegExp(`:${APP_PORT}/`), () => {});
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto('/');
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors).toEqual([]);
+  },
+
+  /** `openApp(member)` starts the app on a new device. */
+  openApp: async ({ createDevice }, provide) => {
+    await provide(async (member, contextOptions) => {
+      const page = await createDevice(member, contextOptions);
+      await page.goto('/');
+      return page;
+    });
   },
 });
 

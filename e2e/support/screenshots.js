@@ -1,16 +1,47 @@
 import path from 'node:path';
-
-import { test } from './fixtures';
+import { expect } from '@playwright/test';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../output/screens');
-const ANIMATION_DURATION_MS = 600;
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+const TRANSITION_DURATION_MS = 350;
 
-/** Writes output/screens/<name>.<width>-<color scheme>.png once images and animations are done. */
-export const captureScreen = async (page, name) => {
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  const variant = test.info().project.name.replace('screens-', '');
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant}.png`) });
+const waitForRendering = async (page) => {
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image outside the viewport would never complete.
+    for (const image of images) image.loading = 'eager';
+    return document.fonts.status === 'loaded' && images.every((image) => image.complete);
+  });
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+};
+
+/**
+ * Writes output/screens/<name>.<width>-<color scheme>.png for two phone sizes, light and dark.
+ * `prepareState` runs before each picture, to restore a scroll position or a short-lived state.
+ */
+export const captureScreen = async (page, name, prepareState) => {
+  const initialViewport = page.viewportSize();
+  for (const viewport of [initialViewport, SMALL_PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    await waitForRendering(page);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      // The app learns of the color scheme in one frame and renders it in the next.
+      await page.evaluate(async () => {
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+      });
+      await prepareState?.();
+      const fileName = `${name}.${viewport.width}-${colorScheme}.png`;
+      await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
+    }
+  }
+  await page.setViewportSize(initialViewport);
+};
+
+/** Waits until `expectedText` is visible, then calls `captureScreen`. */
+export const captureState = async (page, name, expectedText) => {
+  const text = page.getByText(expectedText).filter({ visible: true }).last();
+  await expect(text).toBeVisible();
+  await captureScreen(page, name, () => expect(text).toBeVisible());
 };

@@ -1,5 +1,5 @@
 /** The processes that Playwright starts, on a database, a Redis database and ports of their own. */
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './environment';
@@ -9,8 +9,11 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'e2e/output');
 const ENV_FILE = path.join(ROOT_DIRECTORY, 'backend/.env');
 
 if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
 const replacePath = (url, pathname) => Object.assign(new URL(url), { pathname }).href;
+
+const redirectOutput = (name) => `> "${path.join(OUTPUT_DIRECTORY, `${name}.log`)}" 2>&1`;
 
 const backendOptions = {
   cwd: path.join(ROOT_DIRECTORY, 'backend'),
@@ -26,13 +29,13 @@ export const servers = [
   {
     ...backendOptions,
     name: 'api',
-    command: `.venv/bin/python -m dev.prepare --reset && .venv/bin/uvicorn dev.main:app --port ${API_PORT} --log-level warning`,
+    command: `.venv/bin/python -m dev.prepare --reset && .venv/bin/uvicorn dev.main:app --port ${API_PORT} --log-level warning ${redirectOutput('api')}`,
     url: `${API_URL}/health`,
   },
   {
     ...backendOptions,
     name: 'worker',
-    command: '.venv/bin/celery --quiet --app dev.worker worker --concurrency 2',
+    command: `.venv/bin/celery --quiet --app dev.worker worker --concurrency 2 ${redirectOutput('worker')}`,
   },
   {
     name: 'app',

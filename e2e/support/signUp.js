@@ -1,39 +1,20 @@
 /** Steps of sign-in and onboarding. `language` is the app language, English by default. */
-import { randomInt } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { callApi, getSignInCode } from './api';
-import { getAppText } from './appText';
-import { expect, test as base, TEST_AGE } from './fixtures';
+import { getSignInCode } from './api';
+import { expect, TEST_AGE } from './fixtures';
+import { getControl } from './locators';
 
 const PHOTO_DIRECTORY = path.resolve(__dirname, '../../backend/dev/demo_photos');
 
-/** Signs `phone` in through the API, and returns a member for `openApp`. */
-export const createSession = async (phone) => {
-  await callApi('POST /auth/phone/code', { phone });
-  const code = await getSignInCode(phone);
-  const { token } = await callApi('POST /auth/phone/verify', { phone, code });
-  return { token, timeZone: 'Europe/Madrid' };
+const DEFAULT_ANSWERS = {
+  name: 'Pablo',
+  gender: 'man',
+  interestedIn: 'woman',
+  photoPrefix: 'pablo-es-man',
+  distanceText: 'Long calls on Sundays, and a train ticket every month.',
 };
-
-export const test = base.extend({
-  /** `createPhone()` returns an unused Spanish number, whose account is deleted afterwards. */
-  createPhone: async ({}, provide) => {
-    const phones = [];
-    await provide(() => {
-      phones.push(`+3461${randomInt(1_000_000, 10_000_000)}`);
-      return phones.at(-1);
-    });
-    for (const phone of phones) {
-      const { token } = await createSession(phone);
-      await callApi('DELETE /me', undefined, token);
-    }
-  },
-});
-
-export const getControl = (page, role, key, language) =>
-  page.getByRole(role, { name: getAppText(key, language), exact: true });
 
 export const readDemoPhoto = (fileName, name = fileName) => ({
   name,
@@ -60,8 +41,11 @@ export const signInWithPhone = async (page, phone, language) => {
 };
 
 /** Returns the function that answers each onboarding step, by step key and in order. */
-export const createStepAnswers = (page, { language, name = 'Pablo', ...choices } = {}) => {
-  const { gender = 'man', interestedIn = 'woman' } = choices;
+export const createStepAnswers = (page, options) => {
+  const { language, name, gender, interestedIn, photoPrefix, distanceText } = {
+    ...DEFAULT_ANSWERS,
+    ...options,
+  };
   const fillField = (key, text) =>
     getControl(page, 'textbox', `profileForm.${key}`, language).fill(text);
   const chooseOption = (role, key) => getControl(page, role, `catalog.${key}`, language).click();
@@ -78,10 +62,12 @@ export const createStepAnswers = (page, { language, name = 'Pablo', ...choices }
     interestedIn: () => chooseOption('checkbox', `genderGroups.${interestedIn}`),
     home: null,
     photos: async () => {
-      const files = [1, 2].map((number) => readDemoPhoto(`pablo-es-man-${number}.webp`));
+      const files = [1, 2].map((number) => readDemoPhoto(`${photoPrefix}-${number}.webp`));
       await uploadPhotos(page, files, language);
-      const label = getAppText('profileForm.photoNumber', language).replace('{{number}}', '2');
-      await expect(page.getByRole('button', { name: label, exact: true })).toBeEnabled();
+      const lastPhoto = getControl(page, 'button', 'profileForm.photoNumber', language, {
+        number: 2,
+      });
+      await expect(lastPhoto).toBeEnabled();
     },
     interests: async () => {
       for (const interest of ['art', 'books', 'coffee']) {
@@ -91,7 +77,7 @@ export const createStepAnswers = (page, { language, name = 'Pablo', ...choices }
     lookingFor: () => chooseOption('radio', 'lookingFor.relationship'),
     distance: async () => {
       await chooseOption('radio', 'distanceApproach.visit_often');
-      await fillField('distanceText', 'Long calls on Sundays, and a train ticket every month.');
+      await fillField('distanceText', distanceText);
     },
     preview: null,
   };

@@ -1,6 +1,6 @@
 import { createMatch } from '../support/api';
-import { openChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { openChat } from '../support/navigation';
 
 /** Matches "<name> · Sat" followed by the clock, in either the 12-hour or the 24-hour format. */
 const buildClockPattern = (name, instant, timeZone) => {

@@ -2,15 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { createMatch, sendMessages } from '../support/api';
 import { getAppText } from '../support/appText';
-import {
-  getMessageInput,
-  getMessageList,
-  longPress,
-  openChat,
-  openMatches,
-  typeAndSend,
-} from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { longPress, submitMessage } from '../support/input';
+import { getMessageInput, getMessageList } from '../support/locators';
+import { openChat, openTab } from '../support/navigation';
 
 // A unique text is never in the translation cache.
 const buildUniqueText = (prefix) => `${prefix} ${randomUUID().slice(0, 8)}`;
@@ -24,7 +19,7 @@ test('acceptance 2: Chat translation', async ({ createMember, openApp }) => {
   await openChat(mateoPage, 'Yuki', 'es');
   await openChat(yukiPage, 'Mateo', 'ja');
 
-  await typeAndSend(mateoPage, 'Hola', 'es');
+  await submitMessage(mateoPage, 'Hola', 'es');
 
   const messageList = getMessageList(yukiPage);
   await expect(messageList.getByText('[ja] Hola')).toBeVisible();
@@ -45,7 +40,7 @@ test.describe('in a chat between English and Japanese', () => {
   });
 
   test('the unread count rises with each message and clears when the chat is read', async () => {
-    await openMatches(page);
+    await openTab(page, 'matches');
     await sendMessages(yuki, conversationId, ['おはよう', '元気ですか']);
     await expect(page.getByRole('tab', { name: 'Matches, new: 2' })).toBeVisible();
 
@@ -57,7 +52,7 @@ test.describe('in a chat between English and Japanese', () => {
     await expect(page.getByRole('tab', { name: 'Matches', exact: true })).toBeVisible();
   });
 
-  test('a failed translation shows the original until it is retried', async ({ setFakes }) => {
+  test('a failed translation shows the original until retried @exclusive', async ({ setFakes }) => {
     const text = buildUniqueText('またね');
     await openChat(page, 'Yuki');
     await setFakes({ translator: 'failing' });
@@ -74,7 +69,7 @@ test.describe('in a chat between English and Japanese', () => {
   test('the translation check shows what the recipient reads, translated back', async () => {
     const text = buildUniqueText('See you soon');
     await openChat(page, 'Yuki');
-    await typeAndSend(page, text);
+    await submitMessage(page, text);
     await expect(page.getByText(/^Sent /)).toBeVisible();
 
     await longPress(getMessageList(page).getByText(text));
@@ -86,7 +81,7 @@ test.describe('in a chat between English and Japanese', () => {
 
   test('scrolling back from a live message loads every earlier page', async () => {
     const texts = Array.from({ length: 55 }, (_, index) => `#${index + 1}`);
-    await openMatches(page);
+    await openTab(page, 'matches');
     await page.context().setOffline(true);
     await sendMessages(yuki, conversationId, texts);
     await page.context().setOffline(false);

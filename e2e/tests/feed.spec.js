@@ -1,14 +1,11 @@
-import {
-  dragTopCard,
-  getLikeCount,
-  getProfileCards,
-  openTab,
-  sendLike,
-} from '../support/discovery';
+import { getLikeCount, sendLike } from '../support/api';
+import { getAppText } from '../support/appText';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/settings';
+import { dragTopCard } from '../support/input';
+import { getButton, getProfileCards } from '../support/locators';
+import { openTab } from '../support/navigation';
 
-const EMPTY_FEED_TITLE = 'No one new in your countries — add more countries';
+const EMPTY_FEED_TITLE = getAppText('feed.emptyTitle');
 
 let mateo;
 let yuki;
@@ -18,7 +15,7 @@ test.beforeEach(async ({ createMember }) => {
   yuki = await createMember('yuki', { language: 'en', timeZone: 'Asia/Tokyo' });
 });
 
-test('acceptance 12: time difference', async ({ openApp }) => {
+test('acceptance 12: Time difference', async ({ openApp }) => {
   const page = await openApp(mateo);
 
   await getProfileCards(page, 'Yuki').click();
@@ -84,12 +81,12 @@ test('Say hello opens a chat that starts with the comment of the like', async ({
 
 test('liking a pick removes that profile from the picks and the feed', async ({ openApp }) => {
   const page = await openApp(mateo);
-  await openTab(page, 'Picks');
+  await openTab(page, 'picks');
 
   await getButton(page, 'Like: Yuki').click();
 
   await expect(page.getByText('That’s everyone for today')).toBeVisible();
-  await openTab(page, 'Feed');
+  await openTab(page, 'feed');
   await expect(page.getByText(EMPTY_FEED_TITLE)).toBeVisible();
   await expect.poll(() => getLikeCount(yuki)).toBe(1);
 });

@@ -1,5 +1,6 @@
 import { API_PORT } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { getProfileCards } from '../support/locators';
 
 const IDLE_DURATION_MS = 5000;
 
@@ -9,7 +10,7 @@ test('a launch makes at most 5 requests, and an idle app makes none', async ({
 }) => {
   await createMember('yuki');
   const page = await openApp(await createMember('mateo', { language: 'en' }));
-  await expect(page.getByText(/^Yuki, /)).toBeVisible();
+  await expect(getProfileCards(page, 'Yuki')).toBeVisible();
   // The first launch on a device also saves its push token.
   await page.waitForTimeout(IDLE_DURATION_MS);
   const routes = [];
@@ -22,7 +23,7 @@ test('a launch makes at most 5 requests, and an idle app makes none', async ({
   page.on('websocket', (socket) => recordRoute('GET', socket.url()));
 
   await page.reload();
-  await expect(page.getByText(/^Yuki, /)).toBeVisible();
+  await expect(getProfileCards(page, 'Yuki')).toBeVisible();
   await page.waitForTimeout(IDLE_DURATION_MS);
 
   expect(routes.sort()).toEqual([

@@ -1,6 +1,7 @@
-import { getLikeCount, getProfileCards, openTab, sendLike } from '../support/discovery';
+import { getLikeCount, sendLike } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/settings';
+import { getButton, getProfileCards } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 let mateo;
 
@@ -12,7 +13,7 @@ test.beforeEach(async ({ createMember }) => {
   });
 });
 
-test('acceptance 3: free like limit', async ({ createMember, openApp }) => {
+test('acceptance 3: Free like limit', async ({ createMember, openApp }) => {
   await sendLike(mateo, await createMember('hana'));
   const yuki = await createMember('yuki');
   const page = await openApp(mateo);
@@ -30,7 +31,7 @@ test('acceptance 4: Likes page by tier', async ({ createMember, openApp }) => {
   for (const key of ['yuki', 'camila', 'emma']) await sendLike(await createMember(key), mateo);
   const page = await openApp(mateo);
 
-  await openTab(page, 'Likes');
+  await openTab(page, 'likes');
 
   await expect(page.getByRole('heading', { name: '3 likes' })).toBeVisible();
   await expect(getButton(page, 'Someone likes you')).toHaveCount(3);
@@ -48,7 +49,7 @@ test('acceptance 5: Priority Like order', async ({ createMember, openApp }) => {
   const yuki = await createMember('yuki', { language: 'en', tier: 'plus' });
   await sendLike(await createMember('hugo'), yuki);
   const yukiPage = await openApp(yuki);
-  await openTab(yukiPage, 'Likes');
+  await openTab(yukiPage, 'likes');
   const mateoPage = await openApp(mateo);
 
   await getButton(mateoPage, 'Priority Like').click();

@@ -1,7 +1,9 @@
-import { createMatch, sendMessages } from '../support/api';
-import { getMessageList, openChat, openMatches, typeAndSend } from '../support/chat';
+import { createMatch, proposeCall, sendMessages, setCallState } from '../support/api';
+import { setAppFake, setLaunchNotification } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
-import { setAppFake } from '../support/settings';
+import { submitMessage } from '../support/input';
+import { getMessageList } from '../support/locators';
+import { openChat, openTab } from '../support/navigation';
 
 const MINUTE_MS = 60 * 1000;
 
@@ -15,15 +17,12 @@ test.beforeEach(async ({ createMember, openApp }) => {
   emma = await createMember('emma');
   conversationId = await createMatch(noah, emma);
   page = await openApp(noah);
-  await openMatches(page);
+  await openTab(page, 'matches');
 });
 
 test('a message notification opens its chat on a cold start', async () => {
   await sendMessages(emma, conversationId, ['Are you up?']);
-  await page.evaluate(
-    (data) => localStorage.setItem('sameMoon.launchNotification', JSON.stringify(data)),
-    { kind: 'message', conversationId },
-  );
+  await setLaunchNotification(page, { kind: 'message', conversationId });
 
   await page.reload();
 
@@ -35,7 +34,7 @@ test('chat works when the notification permission is denied', async () => {
   await page.reload();
 
   await openChat(page, 'Emma');
-  await typeAndSend(page, 'Still here');
+  await submitMessage(page, 'Still here');
 
   await expect(getMessageList(page).getByText(/^Sent/)).toBeVisible();
 });
@@ -43,17 +42,12 @@ test('chat works when the notification permission is denied', async () => {
 test('a call reminder follows the other member’s answers', async () => {
   const logLines = [];
   page.on('console', (message) => logLines.push(message.text()));
-  const startsAt = new Date((Math.floor(Date.now() / MINUTE_MS) + 600) * MINUTE_MS);
-  const reminderTime = new Date(startsAt - 15 * MINUTE_MS).toISOString();
-  const { callProposalId } = await noah.callApi(`POST /conversations/${conversationId}/calls`, {
-    startsAt,
-  });
+  const call = await proposeCall(noah, conversationId);
+  const reminderTime = new Date(call.startsAt - 15 * MINUTE_MS).toISOString();
 
-  await emma.callApi(`PATCH /calls/${callProposalId}`, { state: 'accepted' });
-  await expect
-    .poll(() => logLines.join())
-    .toContain(`scheduled ${callProposalId} for ${reminderTime}`);
+  await setCallState(emma, call, 'accepted');
+  await expect.poll(() => logLines.join()).toContain(`scheduled ${call.id} for ${reminderTime}`);
 
-  await emma.callApi(`PATCH /calls/${callProposalId}`, { state: 'cancelled' });
-  await expect.poll(() => logLines.join()).toContain(`cancelled ${callProposalId}`);
+  await setCallState(emma, call, 'cancelled');
+  await expect.poll(() => logLines.join()).toContain(`cancelled ${call.id}`);
 });

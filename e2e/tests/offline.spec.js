@@ -1,9 +1,9 @@
 import { createMatch, sendMessages } from '../support/api';
-import { getMessageList, openChat, typeAndSend } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { submitMessage } from '../support/input';
+import { getMessageList, getOfflineBanner, getProfileCards } from '../support/locators';
+import { openChat, openTab } from '../support/navigation';
 import { blockApi } from '../support/network';
-
-const getOfflineBanner = (page) => page.getByRole('status').filter({ hasText: 'You’re offline' });
 
 let mateo;
 let yuki;
@@ -26,7 +26,7 @@ test('acceptance 10: Offline message', async ({ openApp }) => {
   await page.context().setOffline(true);
   await expect(getOfflineBanner(page)).toBeVisible();
 
-  await typeAndSend(page, 'Hello from the tunnel');
+  await submitMessage(page, 'Hello from the tunnel');
   await expect(page.getByText('Sending…')).toBeVisible();
   expect(await listDeliveredTexts()).toEqual([]);
   await page.context().setOffline(false);
@@ -41,8 +41,8 @@ test('queued messages survive a restart and are delivered in order', async ({ op
   const restoreApi = await blockApi(page);
   await page.reload();
   await openChat(page, 'Yuki');
-  await typeAndSend(page, 'First');
-  await typeAndSend(page, 'Second');
+  await submitMessage(page, 'First');
+  await submitMessage(page, 'Second');
   await expect(page.getByText('Sending…')).toHaveCount(2);
 
   await page.reload();
@@ -62,10 +62,10 @@ test('a cold start without the server shows the cached screens', async ({
   await sendMessages(yuki, conversationId, ['こんにちは、マテオ']);
   const page = await openApp(mateo);
   const expectScreensToHaveContent = async () => {
-    await expect(page.getByText(/^Camila, /)).toBeVisible();
-    await page.getByRole('tab', { name: 'Picks' }).click();
+    await expect(getProfileCards(page, 'Camila')).toBeVisible();
+    await openTab(page, 'picks');
     await expect(page.getByRole('heading', { name: 'Daily Picks' })).toBeVisible();
-    await expect(page.getByRole('button', { name: /Camila/ }).first()).toBeVisible();
+    await expect(getProfileCards(page, 'Camila')).toBeVisible();
     await openChat(page, 'Yuki');
     await expect(getMessageList(page).getByText('[en] こんにちは、マテオ')).toBeVisible();
   };

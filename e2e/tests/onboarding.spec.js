@@ -1,26 +1,14 @@
-import { callApi } from '../support/api';
-import { expect, TEST_AGE } from '../support/fixtures';
-import { getButton, setAppFake } from '../support/settings';
+import { createSession } from '../support/api';
+import { setAppFake } from '../support/deviceStorage';
+import { expect, test, TEST_AGE } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   advanceToStep,
   completeOnboarding,
-  createSession,
   readDemoPhoto,
-  signInWithPhone,
-  test,
   uploadPhotos,
   waitForStep,
 } from '../support/signUp';
-
-test('a new member signs up and reaches the feed', async ({ openApp, createPhone }) => {
-  const page = await openApp(null);
-
-  await signInWithPhone(page, createPhone());
-  await completeOnboarding(page);
-  await getButton(page, 'Save and see people').click();
-
-  await expect(getButton(page, 'Like')).toBeVisible();
-});
 
 for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
   test(`a birth date entered in ${timezoneId} keeps its day`, async ({ openApp, createPhone }) => {
@@ -29,7 +17,7 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
 
     await completeOnboarding(page);
 
-    const { profile } = await callApi('GET /me', undefined, member.token);
+    const { profile } = await member.callApi('GET /me');
     const birthDate = `${new Date().getFullYear() - TEST_AGE}-01-01`;
     expect(profile).toMatchObject({ birthDate, timeZone: timezoneId });
   });
@@ -54,7 +42,7 @@ test('acceptance 11: Photo moderation', async ({ openApp, createPhone }) => {
   await uploadPhotos(page, [readDemoPhoto('pablo-es-man-1.webp', 'reject.jpg')]);
 
   await expect(page.getByRole('alert')).toContainText('It doesn’t meet our photo guidelines');
-  expect((await callApi('GET /me', undefined, member.token)).photos).toEqual([]);
+  expect((await member.callApi('GET /me')).photos).toEqual([]);
 });
 
 test('the dev photo picker supplies sample photos', async ({ openApp, createPhone }) => {

@@ -1,11 +1,10 @@
-import { getProfileCards } from '../support/discovery';
+import { updatePreferences } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/settings';
+import { getButton, getProfileCards } from '../support/locators';
 
 test('acceptance 1: Preferences rebuild the feed', async ({ createMember, openApp }) => {
   const member = await createMember('noah');
-  const { preferences } = await member.callApi('GET /me');
-  await member.callApi('PUT /preferences', { ...preferences, countries: ['US'] });
+  await updatePreferences(member, { countries: ['US'] });
   await createMember('yuki', { verified: true });
   await createMember('camila');
   const page = await openApp(member);

@@ -1,17 +1,10 @@
-import { createMatch, sendMessages } from '../support/api';
-import { getMessageInput, openChat } from '../support/chat';
+import { createMatch, createReport, decideReport, sendMessages } from '../support/api';
+import { getAppText } from '../support/appText';
 import { expect, test, TEST_AGE } from '../support/fixtures';
-import {
-  answerDialog,
-  clickRow,
-  decideReport,
-  fileReport,
-  getButton,
-  getHeading,
-  openSetting,
-} from '../support/settings';
+import { getButton, getHeading, getMessageInput } from '../support/locators';
+import { answerDialog, clickRow, openChat, openSetting, openTab } from '../support/navigation';
 
-const EMPTY_FEED_TITLE = 'No one new in your countries — add more countries';
+const EMPTY_FEED_TITLE = getAppText('feed.emptyTitle');
 
 let noah;
 let emma;
@@ -65,7 +58,7 @@ test('acceptance 9: Report reaches moderators', async ({ createMember, openApp }
 });
 
 test('a ban signs the member out and shows its reason', async ({ createMember, openApp }) => {
-  await fileReport(emma, noah, { reason: 'harassment' });
+  await createReport(emma, noah, { reason: 'harassment' });
   const noahPage = await openApp(noah);
   await expect(getHeading(noahPage, 'Same Moon')).toBeVisible();
   const moderatorPage = await openApp(await createMember('robin'));
@@ -83,9 +76,9 @@ test('a warning appears at once and stays until acknowledged', async ({
   createMember,
   openApp,
 }) => {
-  await fileReport(emma, noah, { reason: 'harassment' });
+  await createReport(emma, noah, { reason: 'harassment' });
   const page = await openApp(noah);
-  await openSetting(page);
+  await openTab(page, 'profile');
 
   await decideReport(await createMember('robin'), noah, { action: 'warn' });
 

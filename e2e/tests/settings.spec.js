@@ -1,7 +1,8 @@
 import { json } from 'node:stream/consumers';
 
 import { expect, test, TEST_AGE } from '../support/fixtures';
-import { answerDialog, clickRow, getButton, getHeading, openSetting } from '../support/settings';
+import { getButton, getHeading } from '../support/locators';
+import { answerDialog, clickRow, openSetting } from '../support/navigation';
 
 let noah;
 let page;

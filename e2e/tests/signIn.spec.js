@@ -1,7 +1,7 @@
 import { getSignInCode } from '../support/api';
-import { expect } from '../support/fixtures';
-import { getButton } from '../support/settings';
-import { getControl, requestCode, signInWithPhone, test, waitForStep } from '../support/signUp';
+import { expect, test } from '../support/fixtures';
+import { getButton, getControl } from '../support/locators';
+import { requestCode, signInWithPhone, waitForStep } from '../support/signUp';
 
 const SEEDED_MEMBER_PHONE = '+12025550101';
 

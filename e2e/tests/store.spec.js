@@ -1,7 +1,7 @@
-import { getProfileCards } from '../support/discovery';
-import { API_URL } from '../support/environment';
+import { setAppFake } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
-import { getButton, setAppFake } from '../support/settings';
+import { getButton, getProfileCards } from '../support/locators';
+import { abortNextRequest } from '../support/network';
 
 let mateo;
 
@@ -56,7 +56,7 @@ test.describe('buying Plus', () => {
   });
 
   test('a purchase that the server missed is recorded after a restart', async () => {
-    await page.route(`${API_URL}/purchases`, (route) => route.abort(), { times: 1 });
+    await abortNextRequest(page, '/purchases');
     await getButton(page, 'Get Plus').click();
     await expect(page.getByText('Your purchase is safe')).toBeVisible();
 

@@ -1,12 +1,7 @@
+import { setAppFake } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
-import {
-  answerDialog,
-  clickRow,
-  getButton,
-  getHeading,
-  openSetting,
-  setAppFake,
-} from '../support/settings';
+import { getButton, getHeading } from '../support/locators';
+import { answerDialog, clickRow, openSetting } from '../support/navigation';
 
 test('acceptance 7: Verification pass', async ({ createMember, openApp }) => {
   const noah = await createMember('noah', { photoCount: 2 });
