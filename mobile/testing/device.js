@@ -25,12 +25,11 @@ export const setNetworkConnected = (isConnected) => {
   return emitNetworkState({ isConnected });
 };
 
-/** Joins a network that allows HTTP and blocks WebSockets, and lets 3 connection attempts fail. */
+/** Joins a network that allows HTTP and blocks WebSockets, and waits until the app detects it. */
 export const blockSocket = async () => {
   fakeSocket.isReachable = false;
   await act(async () => fakeSocket.disconnect());
-  for (let index = 0; index < 3; index += 1) await act(fakeSocket.reconnect);
-  await advanceTime();
+  await advanceTime(11_000);
 };
 
 export const setAppState = (appState) =>

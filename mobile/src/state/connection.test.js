@@ -5,7 +5,7 @@ import { fakeServer, HEALTH_ROUTE } from '../../testing/fakeServer';
 import { fakeSocket } from '../../testing/fakeSocket';
 import { createTestStore } from '../../testing/testStore';
 import { reportNoResponse } from '../api/requestEvents';
-import { selectIsOffline } from './connectionSlice';
+import { selectIsOffline, selectIsSocketUnavailable } from './connectionSlice';
 
 let store;
 
@@ -77,4 +77,14 @@ test('a network that Android has validated is offline while the server is unreac
   await emitNetworkState({ isConnected: true, isInternetReachable: true });
 
   expect(isOffline()).toBe(true);
+});
+
+test('a socket that reconnects within seconds is not reported as unavailable', async () => {
+  fakeSocket.disconnect();
+  await advanceTime(5000);
+
+  fakeSocket.reconnect();
+  await advanceTime(60_000);
+
+  expect(selectIsSocketUnavailable(store.getState())).toBe(false);
 });

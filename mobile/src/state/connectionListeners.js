@@ -3,11 +3,26 @@ import { AppState } from 'react-native';
 
 import { checkServerHealth } from '../api/client';
 import { reportNoResponse } from '../api/requestEvents';
-import { selectIsOffline, setAppActive, setServerReachable } from './connectionSlice';
+import {
+  markSocketUnavailable,
+  selectIsAppActive,
+  selectIsOffline,
+  selectIsSocketConnected,
+  setAppActive,
+  setServerReachable,
+} from './connectionSlice';
 import { hasChanged } from './listenerPredicates';
 import { selectIsSignedIn } from './sessionSlice';
 
 const OFFLINE_CHECK_INTERVAL_MS = 3000;
+// This exceeds the health check's timeout, so that an outage is reported as offline.
+const SOCKET_UNAVAILABLE_DELAY_MS = 10_000;
+
+const selectIsWaitingForSocket = (state) =>
+  selectIsSignedIn(state) &&
+  selectIsAppActive(state) &&
+  !selectIsOffline(state) &&
+  !selectIsSocketConnected(state);
 
 const checkForRecovery = () => async (dispatch, getState) => {
   if (selectIsOffline(getState()) && (await checkServerHealth()))
@@ -50,6 +65,16 @@ export const addConnectionListeners = (startListening) => {
         await delay(OFFLINE_CHECK_INTERVAL_MS);
         await dispatch(checkForRecovery());
       }
+    },
+  });
+
+  startListening({
+    predicate: hasChanged(selectIsWaitingForSocket),
+    effect: async (action, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      if (!selectIsWaitingForSocket(getState())) return;
+      await delay(SOCKET_UNAVAILABLE_DELAY_MS);
+      dispatch(markSocketUnavailable());
     },
   });
 

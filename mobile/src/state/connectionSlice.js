@@ -2,19 +2,14 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { markSignedIn } from './sessionSlice';
 
-const MAX_SOCKET_FAILURE_COUNT = 3;
-
-/** Whether the socket keeps failing although HTTP works, as on networks that block WebSockets. */
-const isSocketUnavailable = (state) => state.socketFailureCount >= MAX_SOCKET_FAILURE_COUNT;
-
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState: {
     isAppActive: true,
     isOffline: false,
     isSocketConnected: false,
-    // Consecutive connection attempts that failed while the server was reachable.
-    socketFailureCount: 0,
+    // HTTP works but the socket does not connect, as on a network that blocks WebSockets.
+    isSocketUnavailable: false,
     // Whether the app can have missed a socket event since the session started.
     wasInterrupted: false,
   },
@@ -25,11 +20,11 @@ export const connectionSlice = createSlice({
     },
     setServerReachable: (state, { payload: isReachable }) => {
       state.isOffline = !isReachable;
-      if (!isReachable) state.socketFailureCount = 0;
+      if (!isReachable) state.isSocketUnavailable = false;
     },
     markSocketConnected: (state) => {
       state.isSocketConnected = true;
-      state.socketFailureCount = 0;
+      state.isSocketUnavailable = false;
     },
     markSocketDisconnected: (state) => {
       state.isSocketConnected = false;
@@ -38,13 +33,13 @@ export const connectionSlice = createSlice({
     markSocketInterrupted: (state) => {
       state.wasInterrupted = true;
     },
-    countSocketFailure: (state) => {
-      if (!state.isOffline) state.socketFailureCount += 1;
+    markSocketUnavailable: (state) => {
+      state.isSocketUnavailable = true;
     },
   },
   extraReducers: (builder) => {
     builder.addCase(markSignedIn, (state) => {
-      state.socketFailureCount = 0;
+      state.isSocketUnavailable = false;
       state.wasInterrupted = false;
     });
   },
@@ -52,19 +47,19 @@ export const connectionSlice = createSlice({
     selectIsAppActive: (state) => state.isAppActive,
     selectIsOffline: (state) => state.isOffline,
     selectIsSocketConnected: (state) => state.isSocketConnected,
-    selectIsSocketUnavailable: isSocketUnavailable,
+    selectIsSocketUnavailable: (state) => state.isSocketUnavailable,
     selectWasInterrupted: (state) => state.wasInterrupted,
     // Refetches wait for the socket where there is one, so that no event is missed after them.
     selectCanSynchronize: (state) =>
-      state.isAppActive && (state.isSocketConnected || isSocketUnavailable(state)),
+      state.isAppActive && (state.isSocketConnected || state.isSocketUnavailable),
   },
 });
 
 export const {
-  countSocketFailure,
   markSocketConnected,
   markSocketDisconnected,
   markSocketInterrupted,
+  markSocketUnavailable,
   setAppActive,
   setServerReachable,
 } = connectionSlice.actions;

@@ -1,6 +1,6 @@
 import { invalidateTags } from '../api/baseApi';
 import { rejectSession, reportNoResponse } from '../api/requestEvents';
-import { countSocketFailure, markSocketConnected, markSocketDisconnected } from './connectionSlice';
+import { markSocketConnected, markSocketDisconnected } from './connectionSlice';
 import { receiveLiveMessage } from './conversations/conversationThunks';
 import { receiveMatch, removeMatch } from './conversations/matchesCache';
 import { storeTranslations } from './translationsSlice';
@@ -12,12 +12,8 @@ export const addSocketListeners = (socket, dispatch) => {
   socket.on('connect', () => dispatch(markSocketConnected()));
 
   socket.on('connect_error', ({ data: error }) => {
-    if (SESSION_ERROR_CODES.includes(error?.code)) {
-      dispatch(rejectSession(error));
-    } else {
-      dispatch(countSocketFailure());
-      dispatch(reportNoResponse());
-    }
+    if (SESSION_ERROR_CODES.includes(error?.code)) dispatch(rejectSession(error));
+    else dispatch(reportNoResponse());
   });
 
   socket.on('disconnect', (reason) => {
