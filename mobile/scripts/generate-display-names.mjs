@@ -23,8 +23,9 @@ const readCountryName = (country, language) => {
   return (country === 'HK' && names['HK-alt-short']) || names[country];
 };
 
+// CLDR capitalizes the Vietnamese word for "language", which is lower case inside a sentence.
 const readLanguageName = (namedLanguage, language) =>
-  readCldrNames(language, 'languages')[getCldrCode(namedLanguage)];
+  readCldrNames(language, 'languages')[getCldrCode(namedLanguage)].replace(/^Tiếng/, 'tiếng');
 
 const readNativeCountryName = (country) => {
   const { language } = new Intl.Locale('und', { region: country }).maximize();

@@ -30,6 +30,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// By default a list renders its next batch after 50 ms, which in a slow test is outside `act`.
+const LIST_BATCH_DELAY_MS = 60_000;
+const reactNative = jest.requireActual('react-native');
+const { FlatList } = reactNative;
+const DelayedBatchList = (props) => (
+  <FlatList updateCellsBatchingPeriod={LIST_BATCH_DELAY_MS} {...props} />
+);
+jest.spyOn(reactNative, 'FlatList', 'get').mockReturnValue(DelayedBatchList);
+
 configure({ asyncUtilTimeout: 10000 });
 
 beforeEach(async () => {

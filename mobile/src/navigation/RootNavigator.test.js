@@ -27,6 +27,9 @@ const signIn = async () => {
   await act(() => store.dispatch(startSession(buildToken('account-1'))));
 };
 
+// With real timers, the end of a tab transition updates state outside `act`.
+beforeEach(() => jest.useFakeTimers());
+
 test('a signed-out visitor sees Welcome', async () => {
   await renderApp(null);
 

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Icon from '../components/layout/Icon';
 import ListRow from '../components/layout/ListRow';
 import { useStyles, useTheme } from '../theme';
+import { CALENDAR } from '../utils/timeFormat';
 
 const MODES = {
   date: { icon: 'calendar-outline', format: { year: 'numeric', month: 'long', day: 'numeric' } },
@@ -34,7 +35,9 @@ const DateTimeField = ({ label, mode, value, onChange }) => {
     <View style={styles.field}>
       <ListRow
         icon={icon}
-        title={new Intl.DateTimeFormat(i18n.language, format).format(value)}
+        title={new Intl.DateTimeFormat(i18n.language, { ...format, calendar: CALENDAR }).format(
+          value,
+        )}
         subtitle={label}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
         onPress={handlePress}

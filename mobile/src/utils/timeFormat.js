@@ -1,21 +1,15 @@
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
+import getIntlFormatter from '../i18n/getIntlFormatter';
 import { isRightToLeftLanguage } from '../i18n/languages';
 import { isolateLeftToRight } from './text';
 import { getDayOffset, getUtcOffsetMinutes, MINUTE_MS } from './timeZones';
 
 const MINUS_SIGN = '\u2212';
+// Thai and Persian default to other calendars than the birth date form and Android's date picker.
+export const CALENDAR = 'gregory';
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
-
-// Hermes constructs an Intl formatter through the operating system, which is slow in long lists.
-const intlFormatters = new Map();
-
-const getIntlFormatter = (type, language, options) => {
-  const key = JSON.stringify([type, language, options]);
-  if (!intlFormatters.has(key)) intlFormatters.set(key, new Intl[type](language, options));
-  return intlFormatters.get(key);
-};
 
 /**
  * Returns formatters for the current language of `i18n`. An instant is a Date, an ISO string or
@@ -31,9 +25,11 @@ export const createTimeFormat = (i18n) => {
   // The offset comes from moment-timezone, so that a clock agrees with the time difference beside
   // it even when the device's zone database is outdated.
   const formatInstant = (instant, timeZone, options) =>
-    getIntlFormatter('DateTimeFormat', language, { ...options, timeZone: 'UTC' }).format(
-      new Date(instant).getTime() + getUtcOffsetMinutes(timeZone, instant) * MINUTE_MS,
-    );
+    getIntlFormatter('DateTimeFormat', language, {
+      ...options,
+      calendar: CALENDAR,
+      timeZone: 'UTC',
+    }).format(new Date(instant).getTime() + getUtcOffsetMinutes(timeZone, instant) * MINUTE_MS);
 
   // A device that is set to 24 hours overrides the language's default.
   const formatTime = (instant, timeZone, options) =>
@@ -131,7 +127,6 @@ export const createTimeFormat = (i18n) => {
     formatHour,
     formatMinuteOfDay,
     formatMinuteRange,
-    formatNumber,
     formatRelativeTime,
     formatShortDate,
     formatTimeDifference,

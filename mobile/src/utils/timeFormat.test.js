@@ -63,6 +63,13 @@ test('a calendar date is not shifted by a time zone', () => {
 });
 
 test.each([
+  ['th', '2027'],
+  ['fa', '۲۰۲۷'],
+])('a date in %s has the Gregorian year', (language, expectedYear) => {
+  expect(createFormat(language).formatDate(NOW)).toContain(expectedYear);
+});
+
+test.each([
   [3_600_000, '60:00'],
   [3_599_001, '60:00'],
   [61_000, '01:01'],

@@ -9,13 +9,13 @@ import { useStyles } from '../../theme';
 import AppRefreshControl from '../layout/AppRefreshControl';
 import EmptyState from '../layout/EmptyState';
 import ErrorState from '../layout/ErrorState';
+import PageStatus from '../layout/PageStatus';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
 import SectionLabel from '../layout/SectionLabel';
 import ConversationRow from './components/ConversationRow';
 import MatchesSkeleton from './components/MatchesSkeleton';
 import NewMatchesRow from './components/NewMatchesRow';
-import PageStatus from './components/PageStatus';
 import { findNextCall } from './utils/callTimes';
 
 const MatchesScreen = () => {
@@ -63,7 +63,7 @@ const MatchesScreen = () => {
             <NewMatchesRow
               matches={newMatches}
               onPress={handleOpenChat}
-              onEndReached={fetchNextPage}
+              onEndReached={matches.handleEndReached}
             />
             {conversations.length > 0 && <SectionLabel>{t('matches.messages')}</SectionLabel>}
           </View>
@@ -85,7 +85,7 @@ const MatchesScreen = () => {
           />
         }
         refreshControl={<AppRefreshControl onRefresh={refetch} />}
-        onEndReached={error ? undefined : fetchNextPage}
+        onEndReached={matches.handleEndReached}
         onEndReachedThreshold={0.5}
         contentContainerStyle={styles.list}
       />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../i18n';
 import { useStyles } from '../../theme';
 import AppText from './AppText';
 
@@ -13,7 +14,9 @@ const CountBadge = ({ count, style }) => {
   return (
     <View style={[styles.badge, style]}>
       <AppText variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.3} isUserContent>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {count > MAX_DISPLAYED_COUNT
+          ? `${formatNumber(MAX_DISPLAYED_COUNT)}+`
+          : formatNumber(count)}
       </AppText>
     </View>
   );

@@ -13,7 +13,7 @@ import SkeletonGroup from './SkeletonGroup';
 const PagedList = ({ query, emptyState, ...listProps }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { items, isLoading, isFetching, error, refetch, fetchNextPage, hasNextPage } =
+  const { items, isLoading, isFetching, error, refetch, handleEndReached, hasNextPage } =
     usePagedList(query);
 
   if (isLoading) {
@@ -38,7 +38,7 @@ const PagedList = ({ query, emptyState, ...listProps }) => {
   return (
     <FlatList
       data={items}
-      onEndReached={fetchNextPage}
+      onEndReached={handleEndReached}
       refreshControl={<AppRefreshControl onRefresh={refetch} />}
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}

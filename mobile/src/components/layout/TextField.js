@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { formatNumber } from '../../i18n';
 import useIsRightToLeft from '../../i18n/useIsRightToLeft';
 import { useStyles, useTheme } from '../../theme';
 import { countCodePoints } from '../../utils/text';
@@ -77,7 +78,7 @@ const TextField = ({
           </View>
           {Boolean(maxCodePoints) && (
             <AppText variant="caption" color={isTooLong ? 'danger' : 'textMuted'}>
-              {`${codePointCount}/${maxCodePoints}`}
+              {`${formatNumber(codePointCount)}/${formatNumber(maxCodePoints)}`}
             </AppText>
           )}
         </View>

@@ -6,12 +6,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import useLikes from '../../state/hooks/useLikes';
 import useSwipeActions from '../feed/hooks/useSwipeActions';
 import AppRefreshControl from '../layout/AppRefreshControl';
-import Button from '../layout/Button';
 import EmptyState from '../layout/EmptyState';
 import ErrorState from '../layout/ErrorState';
+import PageStatus from '../layout/PageStatus';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
-import SkeletonGroup from '../layout/SkeletonGroup';
 import TileGridSkeleton from '../profile/components/TileGridSkeleton';
 import BlurredLikeCard from './components/BlurredLikeCard';
 import LikeCard from './components/LikeCard';
@@ -21,7 +20,17 @@ const LikesScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submitSwipe } = useSwipeActions();
-  const { items, totalCount, isLoading, error, refetch, hasNextPage, fetchNextPage } = useLikes();
+  const {
+    items,
+    totalCount,
+    isLoading,
+    error,
+    refetch,
+    hasNextPage,
+    fetchNextPage,
+    isFetchingNextPage,
+    handleEndReached,
+  } = useLikes();
 
   const hasLikes = items.length > 0;
   // The items decide this, because the tier changes before the list has been refetched.
@@ -41,12 +50,6 @@ const LikesScreen = () => {
       <BlurredLikeCard like={item} onPress={handleUpgrade} />
     );
 
-  const nextPageState = error ? (
-    <Button variant="text" label={t('common.retry')} onPress={fetchNextPage} />
-  ) : (
-    <SkeletonGroup rowCount={1} style={styles.nextPageSkeleton} />
-  );
-
   const renderContent = () => {
     if (hasLikes) {
       const columnCount = isBlurred ? 2 : 1;
@@ -57,8 +60,14 @@ const LikesScreen = () => {
           data={items}
           keyExtractor={({ id }, index) => id ?? String(index)}
           renderItem={renderLike}
-          onEndReached={fetchNextPage}
-          ListFooterComponent={hasNextPage ? nextPageState : null}
+          onEndReached={handleEndReached}
+          ListFooterComponent={
+            <PageStatus
+              isLoading={isFetchingNextPage}
+              error={hasNextPage && error}
+              onRetry={fetchNextPage}
+            />
+          }
           refreshControl={<AppRefreshControl onRefresh={refetch} />}
           contentContainerStyle={styles.list}
         />
@@ -98,5 +107,4 @@ export default LikesScreen;
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: 14, paddingBottom: 14 },
-  nextPageSkeleton: { margin: 6 },
 });

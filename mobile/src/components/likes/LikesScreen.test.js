@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPublicProfile, buildTranslatedText } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
@@ -69,6 +69,21 @@ test('the next page loads once every like of the first page is answered', async 
   await pressButton('Like back: Yuki');
 
   expect(await screen.findByText('Hana, 28')).toBeOnTheScreen();
+});
+
+test('reaching the end again does not repeat a failed page request', async () => {
+  fakeServer.respond('GET /likes', { items: [buildLike()], nextCursor: 'page-2', totalCount: 2 });
+  await renderWithProviders(<LikesScreen />);
+  const card = await screen.findByText('Yuki, 28');
+  fakeServer.refuse('GET /likes', 500, { code: 'internal_error' });
+  await fireEventAsync(card, 'endReached');
+  await screen.findByRole('button', { name: 'Load more' });
+
+  await fireEventAsync(card, 'endReached');
+
+  expect(fakeServer.getRequests('GET /likes').filter(({ params }) => params.cursor)).toHaveLength(
+    1,
+  );
 });
 
 test('the empty state offers a Boost', async () => {

@@ -13,6 +13,11 @@ const usePagedList = (queryResult) => {
     if (hasNextPage && !isFetching) requestNextPage();
   }, [hasNextPage, isFetching, requestNextPage]);
 
+  // A list repeats `onEndReached` when its footer changes height, so a failed page would loop.
+  const handleEndReached = () => {
+    if (!error) fetchNextPage();
+  };
+
   return {
     ...data?.pages[0],
     items,
@@ -22,6 +27,7 @@ const usePagedList = (queryResult) => {
     isFetchingNextPage,
     hasNextPage,
     fetchNextPage,
+    handleEndReached,
     refetch,
   };
 };

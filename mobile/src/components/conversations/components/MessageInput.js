@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import catalog from '../../../api/generated/catalog.json';
+import { formatNumber } from '../../../i18n';
 import { getLanguageName } from '../../../i18n/displayNames';
 import useIsRightToLeft from '../../../i18n/useIsRightToLeft';
 import { selectDraft, setDraft } from '../../../state/conversations/draftsSlice';
@@ -52,7 +53,7 @@ const MessageInput = ({ conversationId, language, onLanguagePress, onSend }) => 
             style={styles.fill}
           />
           <AppText variant="caption" color={isTooLong ? 'danger' : 'textMuted'}>
-            {`${codePointCount}/${MAX_CODE_POINTS}`}
+            {`${formatNumber(codePointCount)}/${formatNumber(MAX_CODE_POINTS)}`}
           </AppText>
         </View>
       )}

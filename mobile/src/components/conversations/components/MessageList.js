@@ -13,13 +13,13 @@ import { selectUnsentMessages } from '../../../state/outbox';
 import { useStyles } from '../../../theme';
 import ErrorState from '../../layout/ErrorState';
 import IconButton from '../../layout/IconButton';
+import PageStatus from '../../layout/PageStatus';
 import useMessageAnnouncement from '../hooks/useMessageAnnouncement';
 import { buildChatRows } from '../utils/buildChatRows';
 import ChatIntroduction from './ChatIntroduction';
 import ChatRow from './ChatRow';
 import ChatSkeleton from './ChatSkeleton';
 import MessageActions from './MessageActions';
-import PageStatus from './PageStatus';
 
 // Within this distance of the newest message, the list follows new messages.
 const FOLLOW_DISTANCE = 160;

@@ -2,6 +2,7 @@ import MultiSlider from '@ptomasroos/react-native-multi-slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../../i18n';
 import { useStyles } from '../../../theme';
 import AppText from '../../layout/AppText';
 import useLayoutSize from '../../layout/hooks/useLayoutSize';
@@ -23,7 +24,11 @@ const AgeRangeField = ({ control, onDragChange }) => {
 
   return (
     <AgeRangeContext value={{ ageRange: value, onChange }}>
-      <SectionLabel trailing={<AppText variant="button">{`${ageMin} – ${ageMax}`}</AppText>}>
+      <SectionLabel
+        trailing={
+          <AppText variant="button">{`${formatNumber(ageMin)} – ${formatNumber(ageMax)}`}</AppText>
+        }
+      >
         {t('preferences.age')}
       </SectionLabel>
       <View testID="age-slider" onLayout={handleLayout} style={styles.slider}>

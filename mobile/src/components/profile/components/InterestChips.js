@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatNumber } from '../../../i18n';
 import useAccount from '../../../state/hooks/useAccount';
 import { isolateLeftToRight } from '../../../utils/text';
 import Chip from '../../layout/Chip';
@@ -39,7 +40,10 @@ const InterestChips = ({ interests, isSingleLine = false }) => {
         />
       ))}
       {hiddenCount > 0 && (
-        <Chip label={isolateLeftToRight(`+${hiddenCount}`)} onLayout={handleChipLayout} />
+        <Chip
+          label={isolateLeftToRight(`+${formatNumber(hiddenCount)}`)}
+          onLayout={handleChipLayout}
+        />
       )}
     </ChipRow>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import catalog from '../../../api/generated/catalog.json';
+import { formatNumber } from '../../../i18n';
 import AppText from '../../layout/AppText';
 import FieldError from '../../layout/FieldError';
 import ChipSelect from '../components/ChipSelect';
@@ -28,7 +29,7 @@ const InterestsField = ({ control }) => {
       label={t('profileForm.interests')}
       trailing={
         <AppText variant="smallStrong" color="accentText">
-          {`${value.length}/${maxItems}`}
+          {`${formatNumber(value.length)}/${formatNumber(maxItems)}`}
         </AppText>
       }
     >

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { formatNumber } from '../../../i18n';
 import { selectAllowance } from '../../../state/outbox';
 import { useStyles } from '../../../theme';
-import { useTimeFormat } from '../../../utils/timeFormat';
 import AppPressable from '../../layout/AppPressable';
 import AppText from '../../layout/AppText';
 import Icon from '../../layout/Icon';
@@ -33,7 +33,6 @@ const BalanceTiles = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { formatNumber } = useTimeFormat();
   const { boostBalance, likesRemaining, priorityLikeBalance } = useSelector(selectAllowance);
   const boost = useBoostCountdown();
   const hasUnlimitedLikes = likesRemaining === null;

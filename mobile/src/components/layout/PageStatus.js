@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useTheme } from '../../../theme';
-import Button from '../../layout/Button';
+import { useTheme } from '../../theme';
+import Button from './Button';
 
 /** The end of a paged list: a spinner while the next page loads, or Retry after it failed. */
 const PageStatus = ({ isLoading, error, onRetry }) => {
