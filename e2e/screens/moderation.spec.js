@@ -35,7 +35,7 @@ test('a report and its decision', async ({ createMember }) => {
   await clickRow(page, `Marco, ${TEST_AGE}`);
   await captureState(page, 'moderation-report', 'Payment details');
   await captureScreen(page, 'moderation-report-history', () =>
-    scrollToElement(getHeading(page, 'Earlier reports')),
+    scrollToElement(getHeading(page, 'Other reports')),
   );
 
   await getButton(page, 'Photo 1').click();
@@ -77,6 +77,15 @@ test('seeded photos and verifications', async () => {
   await getButton(page, 'Reject').first().click();
   await expect(getButton(page, 'No visible face')).toBeVisible();
   await captureScreen(page, 'moderation-photos-reject');
+});
+
+test('report loading and error', async () => {
+  const failRequests = await holdRequests(page, '/moderation/reports/*');
+  await openSetting(page, 'Moderator queue', 'Pablo');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'moderation-report-loading');
+  failRequests();
+  await captureState(page, 'moderation-report-error', 'Retry');
 });
 
 test('loading, error and empty queue', async () => {

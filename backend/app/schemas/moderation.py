@@ -52,7 +52,7 @@ class ReportDetail(ReportSummary):
     distance_text: TranslatedText | None
     photos: list[PublicPhoto]
     messages: list[EvidenceMessage]
-    earlier_reports: list[ReportSummary]
+    other_reports: list[ReportSummary]
 
 
 class ReportDecisionRequest(Schema):

@@ -152,7 +152,16 @@ async def test_evidence_lists_earlier_reports(reported, sanction_member, report_
 
     report = await get_json(moderator, await report_member(reported))
 
-    assert [earlier["action"] for earlier in report["earlierReports"]] == ["warn"]
+    assert [earlier["action"] for earlier in report["otherReports"]] == ["warn"]
+
+
+async def test_oldest_report_lists_the_later_ones(reported, report_member, moderator):
+    oldest_report_path = await report_member(reported)
+    await report_member(reported, reason="harassment")
+
+    report = await get_json(moderator, oldest_report_path)
+
+    assert [later["reason"] for later in report["otherReports"]] == ["harassment"]
 
 
 async def test_registering_again_hides_no_earlier_report(
@@ -164,7 +173,7 @@ async def test_registering_again_hides_no_earlier_report(
 
     report = await get_json(moderator, await report_member(new_account))
 
-    assert [earlier["action"] for earlier in report["earlierReports"]] == ["warn"]
+    assert [earlier["action"] for earlier in report["otherReports"]] == ["warn"]
 
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(89, 200), (90, 404)])

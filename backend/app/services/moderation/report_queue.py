@@ -22,7 +22,7 @@ from app.services.safety.scam_detection import contains_payment_details
 from app.services.translation.translation_cache import SourceText, request_translations
 from app.unit_of_work import UnitOfWork
 
-EARLIER_REPORT_COUNT = 20
+OTHER_REPORT_COUNT = 20
 
 
 async def list_reports(uow: UnitOfWork, moderator: User, page: PageRequest) -> Page[ReportSummary]:
@@ -79,7 +79,7 @@ async def get_report(uow: UnitOfWork, moderator: User, report_id: UUID) -> Repor
         distance_text=translations[evidence.profile_source] if evidence.profile_source else None,
         photos=photos,
         messages=_build_evidence_messages(evidence, translations),
-        earlier_reports=await _list_earlier_reports(uow, report, member),
+        other_reports=await _list_other_reports(uow, report, member),
     )
 
 
@@ -89,20 +89,20 @@ async def read_evidence_photo(
     return await storage.read_file(uow, storage.build_evidence_key(report_id, photo_id, size))
 
 
-async def _list_earlier_reports(
+async def _list_other_reports(
     uow: UnitOfWork, report: Report, member: ModeratedMember
 ) -> list[ReportSummary]:
-    """Include the deleted accounts of the same identity, until their tombstones are purged."""
+    """Include later reports, and those about deleted accounts of the same identity."""
     identity_hash = select(User.identity_hash).where(User.id == report.reported_id).correlate(None)
     account_ids = select(User.id).where(User.identity_hash == identity_hash.scalar_subquery())
-    earlier_reports = await uow.session.scalars(
+    other_reports = await uow.session.scalars(
         select(Report)
         .options(defer(Report.evidence))
-        .where(Report.reported_id.in_(account_ids), Report.created_at < report.created_at)
+        .where(Report.reported_id.in_(account_ids), Report.id != report.id)
         .order_by(Report.created_at.desc())
-        .limit(EARLIER_REPORT_COUNT)
+        .limit(OTHER_REPORT_COUNT)
     )
-    return [_build_summary(earlier_report, member) for earlier_report in earlier_reports]
+    return [_build_summary(other_report, member) for other_report in other_reports]
 
 
 def _build_summary(

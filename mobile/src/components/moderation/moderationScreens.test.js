@@ -32,7 +32,7 @@ const buildReport = (overrides) => ({
   distanceText: null,
   photos,
   messages: [],
-  earlierReports: [],
+  otherReports: [],
   ...overrides,
 });
 

@@ -27,7 +27,7 @@ const ReportEvidence = ({ report }) => {
   const { timeZone } = useAccount();
   const now = useServerNow();
   const waitingLabel = useWaitingLabel(report.createdAt);
-  const { distanceText, earlierReports, member, messages, note } = report;
+  const { distanceText, otherReports, member, messages, note } = report;
   const subject = { subjectType: 'report', subjectId: report.id };
   const membershipDays = -getDayOffset(member.joinedAt, now, timeZone);
 
@@ -41,7 +41,7 @@ const ReportEvidence = ({ report }) => {
             membershipDays > 0
               ? t('moderation.joinedDaysAgo', { count: membershipDays })
               : t('moderation.joinedToday'),
-            t('moderation.reportCount', { count: earlierReports.length + 1 }),
+            t('moderation.reportCount', { count: otherReports.length + 1 }),
           ]}
         >
           <ReasonChip reason={report.reason} />
@@ -83,11 +83,11 @@ const ReportEvidence = ({ report }) => {
         </Card>
       )}
 
-      {earlierReports.length > 0 && (
+      {otherReports.length > 0 && (
         <>
-          <SectionLabel>{t('moderation.earlierReports')}</SectionLabel>
+          <SectionLabel>{t('moderation.otherReports')}</SectionLabel>
           <RowGroup>
-            {earlierReports.map(({ id, reason, action, createdAt }) => (
+            {otherReports.map(({ id, reason, action, createdAt }) => (
               <ListRow
                 key={id}
                 icon="flag-outline"
