@@ -80,6 +80,7 @@ const sharedTokens = {
   typography: {
     hero: { fontSize: 40, lineHeight: 50, fontWeight: '800' },
     display: { fontSize: 28, lineHeight: 36, fontWeight: '800' },
+    displayCompact: { fontSize: 24, lineHeight: 32, fontWeight: '800' },
     title: { fontSize: 20, lineHeight: 27, fontWeight: '700' },
     header: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
     lead: { fontSize: 18, lineHeight: 26, fontWeight: '400' },

@@ -1,11 +1,12 @@
 import { Platform, Text } from 'react-native';
 
-import useIsRightToLeft from '../../i18n/useIsRightToLeft';
+import i18n from '../../i18n';
+import { isRightToLeftLanguage } from '../../i18n/languages';
 import { useTheme } from '../../theme';
 import { markParagraphDirection } from '../../utils/text';
 
 const MAX_FONT_SCALE = 2;
-const MAX_FONT_SCALE_BY_VARIANT = { hero: 1.3, display: 1.5 };
+const MAX_FONT_SCALE_BY_VARIANT = { hero: 1.3, display: 1.5, displayCompact: 1.5 };
 
 /**
  * `variant` is a key of `theme.typography` and `color` a key of `theme.colors`.
@@ -21,7 +22,8 @@ const AppText = ({
   ...textProps
 }) => {
   const { colors, typography } = useTheme();
-  const interfaceDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
+  // After a change of language, the text has its new direction before a restart mirrors the layout.
+  const interfaceDirection = isRightToLeftLanguage(i18n.language) ? 'rtl' : 'ltr';
   // Android ignores `writingDirection`, so a leading name in another script reorders the sentence.
   const needsDirectionMark =
     Platform.OS === 'android' && !isUserContent && typeof children === 'string';

@@ -13,10 +13,10 @@ const FormHeading = ({ icon, title, subtitle }) => {
   return (
     <View style={styles.heading}>
       {icon && !isCompact && <IconCircle icon={icon} diameter={52} />}
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant={isCompact ? 'displayCompact' : 'display'}>
         {title}
       </AppText>
-      <AppText color="textMuted">{subtitle}</AppText>
+      {Boolean(subtitle) && <AppText color="textMuted">{subtitle}</AppText>}
     </View>
   );
 };
