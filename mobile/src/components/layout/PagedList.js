@@ -7,6 +7,7 @@ import { useStyles } from '../../theme';
 import AppRefreshControl from './AppRefreshControl';
 import Banner from './Banner';
 import ErrorState from './ErrorState';
+import RowSkeleton from './RowSkeleton';
 import SkeletonGroup from './SkeletonGroup';
 
 /** The items of an infinite `query`, with its loading, error and empty states. */
@@ -17,7 +18,13 @@ const PagedList = ({ query, emptyState, ...listProps }) => {
     usePagedList(query);
 
   if (isLoading) {
-    return <SkeletonGroup rowCount={4} style={styles.content} />;
+    return (
+      <SkeletonGroup style={styles.content}>
+        {Array.from({ length: 4 }, (_, index) => (
+          <RowSkeleton key={index} />
+        ))}
+      </SkeletonGroup>
+    );
   }
   if (items.length === 0 && error) {
     return <ErrorState error={error} onRetry={refetch} isBusy={isFetching} />;
@@ -32,7 +39,11 @@ const PagedList = ({ query, emptyState, ...listProps }) => {
       onAction={() => refetch()}
     />
   ) : (
-    hasNextPage && <SkeletonGroup rowCount={1} />
+    hasNextPage && (
+      <SkeletonGroup>
+        <RowSkeleton />
+      </SkeletonGroup>
+    )
   );
 
   return (

@@ -15,7 +15,7 @@ const Skeleton = ({ width, height, radius = 16, style }) => {
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.65, { duration: 800 }), -1, true));
   }, [opacity]);
 
   return (

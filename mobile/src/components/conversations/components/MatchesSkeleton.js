@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import RowSkeleton from '../../layout/RowSkeleton';
 import Skeleton from '../../layout/Skeleton';
 import SkeletonGroup from '../../layout/SkeletonGroup';
 
 const MatchesSkeleton = () => (
-  <SkeletonGroup rowCount={5} rowHeight={80} style={styles.group}>
+  <SkeletonGroup style={styles.group}>
     <View style={styles.avatars}>
       {Array.from({ length: 4 }, (_, index) => (
         <Skeleton key={index} width={72} height={72} radius={36} />
       ))}
     </View>
+    {Array.from({ length: 5 }, (_, index) => (
+      <RowSkeleton key={index} />
+    ))}
   </SkeletonGroup>
 );
 

@@ -1,21 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles, useTheme } from '../../../theme';
+import { useStyles } from '../../../theme';
+import Card from '../../layout/Card';
 import Skeleton from '../../layout/Skeleton';
 import SkeletonGroup from '../../layout/SkeletonGroup';
 
 const ROW_COUNT = 3;
 
 const TileGridSkeleton = ({ tileHeight }) => {
-  const { radii } = useTheme();
   const styles = useStyles(createStyles);
+  const tile = (
+    <Card style={[styles.tile, { height: tileHeight }]}>
+      <Skeleton radius={0} style={styles.photo} />
+      <View style={styles.lines}>
+        <Skeleton width="70%" height={14} />
+        <Skeleton width="45%" height={12} />
+      </View>
+    </Card>
+  );
 
   return (
     <SkeletonGroup style={styles.grid}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.row}>
-          <Skeleton height={tileHeight} radius={radii.card} style={styles.tile} />
-          <Skeleton height={tileHeight} radius={radii.card} style={styles.tile} />
+          {tile}
+          {tile}
         </View>
       ))}
     </SkeletonGroup>
@@ -28,5 +37,7 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     grid: { flex: 1, paddingHorizontal: spacing.gutter, paddingTop: 6 },
     row: { flexDirection: 'row', gap: spacing.md },
-    tile: { flex: 1 },
+    tile: { flex: 1, padding: 0, borderRadius: 20, overflow: 'hidden' },
+    photo: { flex: 1 },
+    lines: { gap: spacing.sm, padding: spacing.md },
   });
