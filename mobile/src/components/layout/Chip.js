@@ -60,6 +60,7 @@ const createStyles = ({ radii, sizes, spacing }) =>
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
       gap: 5,
       paddingHorizontal: 11,
       paddingVertical: spacing.xs,
@@ -72,5 +73,6 @@ const createStyles = ({ radii, sizes, spacing }) =>
       minHeight: sizes.touchTarget,
       maxWidth: '100%',
       justifyContent: 'center',
+      paddingVertical: 3,
     },
   });

@@ -1,10 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useStyles } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
 import useIsCompactLayout from './hooks/useIsCompactLayout';
 import IconIllustration from './IconIllustration';
+
+const MAX_CONTENT_WIDTH = 310;
 
 /**
  * A centered picture, explanation and action. `children` are further actions.
@@ -23,6 +25,9 @@ const EmptyState = ({
 }) => {
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactLayout();
+  const { spacing } = useTheme();
+  // The width is the same whether or not the parent has a gutter.
+  const width = Math.min(MAX_CONTENT_WIDTH, useWindowDimensions().width - 2 * spacing.gutter);
 
   return (
     <ScrollView
@@ -31,7 +36,7 @@ const EmptyState = ({
       contentContainerStyle={styles.container}
     >
       <Illustration icon={icon} tone={tone} size={isCompact ? 120 : 192} />
-      <View style={styles.section}>
+      <View style={[styles.section, { width }]}>
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
@@ -41,7 +46,7 @@ const EmptyState = ({
           </AppText>
         )}
       </View>
-      <View style={styles.section}>
+      <View style={[styles.section, { width }]}>
         {onAction && (
           <Button
             label={actionLabel}
@@ -65,8 +70,7 @@ const createStyles = ({ spacing }) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.gutter,
-      paddingHorizontal: spacing.gutter,
       paddingVertical: spacing.md,
     },
-    section: { width: '100%', maxWidth: 310, gap: spacing.sm },
+    section: { maxWidth: '100%', gap: spacing.sm },
   });

@@ -78,5 +78,5 @@ const createStyles = ({ colors, spacing }) =>
     },
     pressed: { backgroundColor: colors.inputBackground },
     texts: { flex: 1 },
-    value: { maxWidth: '38%' },
+    value: { maxWidth: '38%', textAlign: 'right' },
   });

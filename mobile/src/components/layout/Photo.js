@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -23,12 +23,20 @@ const Photo = ({ url, label, requiresAuthorization = false, style, ...imageProps
   const [hasFailed, setHasFailed] = useState(false);
   // This is the image's key, so a photo that failed offline loads again on reconnect.
   const isAwaitingConnection = useSelector((state) => hasFailed && selectIsOffline(state));
-  const headers = requiresAuthorization ? getAuthorizationHeaders() : undefined;
+  const { Authorization } = requiresAuthorization ? getAuthorizationHeaders() : {};
+  // expo-image may download a source with headers again whenever the object changes.
+  const source = useMemo(
+    () =>
+      url
+        ? { uri: resolvePhotoUrl(url, apiUrl), headers: Authorization && { Authorization } }
+        : null,
+    [apiUrl, Authorization, url],
+  );
 
   return (
     <Image
       key={isAwaitingConnection}
-      source={url ? { uri: resolvePhotoUrl(url, apiUrl), headers } : null}
+      source={source}
       accessible={Boolean(label)}
       accessibilityLabel={label ?? ''}
       cachePolicy={requiresAuthorization ? 'memory' : 'memory-disk'}

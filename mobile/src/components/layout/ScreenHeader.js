@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import AppText from './AppText';
+import useIsCompactLayout from './hooks/useIsCompactLayout';
 import IconButton from './IconButton';
 
 /** A back button and a centered title; with `isLarge`, a tab's large title and `subtitle`. */
@@ -11,17 +12,32 @@ const ScreenHeader = ({ title, subtitle, trailing, isLarge = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactLayout();
 
   if (isLarge) {
+    // On a small phone, many languages' titles leave no room for `trailing`.
+    const isTrailingBesideSubtitle = isCompact && Boolean(subtitle);
+
     return (
       <View style={styles.header}>
-        <View style={[styles.row, styles.largeRow]}>
+        <View style={[styles.row, styles.wrappingRow, styles.largeRow]}>
           <AppText role="heading" variant="display" style={styles.largeTitle}>
             {title}
           </AppText>
-          {trailing}
+          {!isTrailingBesideSubtitle && trailing}
         </View>
-        {Boolean(subtitle) && <AppText color="textMuted">{subtitle}</AppText>}
+        {Boolean(subtitle) && (
+          <View style={[styles.row, styles.wrappingRow]}>
+            <AppText
+              variant={isCompact ? 'small' : 'body'}
+              color="textMuted"
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+            {isTrailingBesideSubtitle && trailing}
+          </View>
+        )}
       </View>
     );
   }
@@ -34,7 +50,13 @@ const ScreenHeader = ({ title, subtitle, trailing, isLarge = false }) => {
       />
       <View style={styles.title}>
         {Boolean(title) && (
-          <AppText role="heading" variant="header" isCentered numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="header"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         )}
@@ -54,12 +76,9 @@ const createStyles = ({ sizes, spacing }) =>
       paddingBottom: spacing.sm,
     },
     row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-    largeRow: {
-      minHeight: sizes.touchTarget,
-      flexWrap: 'wrap',
-      alignContent: 'center',
-      justifyContent: 'space-between',
-    },
+    wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
+    largeRow: { paddingVertical: spacing.xs },
+    subtitle: { flexGrow: 1, flexBasis: '50%' },
     largeTitle: { flexShrink: 1 },
     title: { flex: 1 },
     trailing: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },

@@ -91,7 +91,7 @@ const SheetOverlay = ({ isVisible, onClose, title, subtitle, footer, isFullHeigh
                 />
               </View>
               {Boolean(subtitle) && (
-                <AppText variant="small" color="textMuted">
+                <AppText variant="small" color="textMuted" style={styles.subtitle}>
                   {subtitle}
                 </AppText>
               )}
@@ -158,6 +158,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       opacity: 0.5,
     },
     titleRow: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md },
+    subtitle: { marginBottom: spacing.xs },
     content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
     footer: {
       gap: spacing.sm,

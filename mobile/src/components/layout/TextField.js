@@ -24,6 +24,7 @@ const TextField = ({
   leading,
   trailing,
   multiline = false,
+  maxFontSizeMultiplier = 2,
   isOnScreenBackground = false,
   style,
   inputStyle,
@@ -42,7 +43,11 @@ const TextField = ({
 
   return (
     <View style={[styles.field, style]}>
-      {!isLabelHidden && <UpperCaseLabel aria-hidden>{label}</UpperCaseLabel>}
+      {!isLabelHidden && (
+        <UpperCaseLabel aria-hidden maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {label}
+        </UpperCaseLabel>
+      )}
       <View
         style={[
           styles.frame,
@@ -56,7 +61,7 @@ const TextField = ({
           aria-label={label}
           value={value}
           multiline={multiline}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accentIcon}
           onFocus={() => setIsFocused(true)}

@@ -15,6 +15,7 @@ import { hasEnoughUsablePhotos } from '../../utils/photos';
 import Button from '../layout/Button';
 import FormHeading from '../layout/FormHeading';
 import useAnnouncement from '../layout/hooks/useAnnouncement';
+import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import Screen from '../layout/Screen';
 import { usePhotoUpload } from '../profileForm/hooks/usePhotoEditor';
 import { applyServerErrors } from '../profileForm/utils/profileSchema';
@@ -28,6 +29,7 @@ const OnboardingScreen = () => {
   const confirm = useConfirm();
   const showToast = useToast();
   const account = useAccount();
+  const isCompact = useIsCompactLayout();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [saveProfile, { isLoading: isSaving }] = useSaveProfileMutation();
   const [, { isLoading: isUploading }] = usePhotoUpload();
@@ -87,6 +89,7 @@ const OnboardingScreen = () => {
       return;
     }
     const isConfirmed = await confirm({
+      icon: 'log-out',
       title: t('onboarding.leaveTitle'),
       message: t('common.discardMessage'),
       confirmLabel: t('common.signOut'),
@@ -94,6 +97,9 @@ const OnboardingScreen = () => {
     });
     if (isConfirmed) dispatch(endSession());
   };
+
+  // A heading that does not scroll must leave room for the step's list.
+  const isSubtitleVisible = isScrollable || !isCompact;
 
   return (
     <Screen
@@ -116,7 +122,7 @@ const OnboardingScreen = () => {
         <FormHeading
           icon={step.icon}
           title={title}
-          subtitle={t(`onboarding.${step.key}Subtitle`)}
+          subtitle={isSubtitleVisible && t(`onboarding.${step.key}Subtitle`)}
         />
       )}
       <View style={isScrollable ? styles.stepContent : styles.fixedStepContent}>

@@ -26,7 +26,9 @@ const CallTimes = ({ startsAt, profile, now, hasTiles = false, style }) => {
       <AppText variant="caption" color="textMuted">
         {t('calls.personAndDay', { name, day: formatCallDay(startsAt, timeZone) })}
       </AppText>
-      <AppText variant={hasTiles ? 'title' : 'header'}>{formatClock(startsAt, timeZone)}</AppText>
+      <AppText variant={hasTiles ? 'title' : 'header'} maxFontSizeMultiplier={1.3}>
+        {formatClock(startsAt, timeZone)}
+      </AppText>
     </View>
   );
 

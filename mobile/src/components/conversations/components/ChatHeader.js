@@ -8,6 +8,7 @@ import ActionSheet from '../../layout/ActionSheet';
 import AppPressable from '../../layout/AppPressable';
 import AppText from '../../layout/AppText';
 import Avatar from '../../layout/Avatar';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import IconButton from '../../layout/IconButton';
 import VerifiedBadge from '../../layout/VerifiedBadge';
 import LocalTime from '../../profile/components/LocalTime';
@@ -18,6 +19,7 @@ const ChatHeader = ({ match }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactLayout();
   const { showProfile, reportPartner, blockPartner, unmatchPartner } = useMatchActions(
     match.id,
     match.profile,
@@ -59,12 +61,17 @@ const ChatHeader = ({ match }) => {
         <Avatar url={profile.photos[0]?.thumbnailUrl} size={40} />
         <View style={styles.details}>
           <View style={styles.nameRow}>
-            <AppText variant="header" numberOfLines={1} style={styles.name}>
+            <AppText
+              variant="header"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.name}
+            >
               {profile.name}
             </AppText>
             {profile.verified && <VerifiedBadge size={17} />}
           </View>
-          <LocalTime profile={profile} isCountryVisible isDifferenceVisible />
+          <LocalTime profile={profile} isCountryVisible={!isCompact} isDifferenceVisible />
         </View>
       </AppPressable>
       <IconButton

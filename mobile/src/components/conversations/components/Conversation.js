@@ -75,7 +75,13 @@ const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     fill: { flex: 1 },
-    messages: { flex: 1, backgroundColor: colors.screenBackground },
+    messages: {
+      flex: 1,
+      borderTopWidth: 1,
+      borderBottomWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.screenBackground,
+    },
     connectionBanner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
     notice: { margin: spacing.md },
   });

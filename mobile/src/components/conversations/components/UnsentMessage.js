@@ -20,6 +20,7 @@ const UnsentMessage = ({ entry, onSelect }) => {
 
   const handleDelete = async () => {
     const isConfirmed = await confirm({
+      icon: 'trash',
       title: t('chat.deleteTitle'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

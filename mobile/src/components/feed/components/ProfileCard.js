@@ -50,6 +50,7 @@ const ProfileCard = ({ profile, onOpenProfile, onComment, shouldIgnorePress = ()
       variant={isCompact || name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
       color="onFill"
       numberOfLines={3}
+      maxFontSizeMultiplier={1.5}
     />
   );
 

@@ -57,6 +57,12 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       pointerEvents: 'box-none',
     },
     compactRow: { paddingVertical: spacing.sm },
-    button: { borderRadius: radii.full, ...shadows.actionButton },
-    primary: { backgroundColor: colors.accent, ...shadows.accentButton },
+    // In dark mode a shadow does not separate a button from a card that scrolls behind it.
+    button: {
+      borderRadius: radii.full,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      ...shadows.actionButton,
+    },
+    primary: { borderWidth: 0, backgroundColor: colors.accent, ...shadows.accentButton },
   });

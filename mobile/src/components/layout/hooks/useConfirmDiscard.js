@@ -9,6 +9,7 @@ const useConfirmDiscard = () => {
 
   return () =>
     confirm({
+      icon: 'create',
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
       confirmLabel: t('common.discard'),

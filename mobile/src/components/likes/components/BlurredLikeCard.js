@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../../theme';
 import AppPressable from '../../layout/AppPressable';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
+import Icon from '../../layout/Icon';
 import Photo from '../../layout/Photo';
 import LikeChip from './LikeChip';
 
@@ -16,6 +18,14 @@ const BlurredLikeCard = ({ like: { preview, priority }, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const blurTargetRef = useRef(null);
+  // On a small phone, the chip's label is wider than the card in many languages.
+  const priorityMarker = useIsCompactLayout() ? (
+    <View style={styles.starBadge}>
+      <Icon name="star" size={16} color="onFill" />
+    </View>
+  ) : (
+    <LikeChip isPriority />
+  );
 
   return (
     <AppPressable
@@ -36,7 +46,7 @@ const BlurredLikeCard = ({ like: { preview, priority }, onPress }) => {
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.content}>
-          <View style={styles.chipArea}>{priority && <LikeChip isPriority />}</View>
+          <View style={styles.chipArea}>{priority && priorityMarker}</View>
           <View style={[styles.line, styles.nameLine]} />
           <View style={[styles.line, styles.countryLine]} />
         </View>
@@ -59,6 +69,14 @@ const createStyles = ({ colors, radii }) =>
     card: { width: '100%', aspectRatio: 0.86, borderRadius: 20, overflow: 'hidden' },
     content: { flex: 1, gap: 6, padding: 10 },
     chipArea: { flex: 1 },
+    starBadge: {
+      width: 30,
+      height: 30,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.full,
+      backgroundColor: colors.premium,
+    },
     line: { borderRadius: radii.full, backgroundColor: colors.onFill },
     nameLine: { width: '60%', height: 12, opacity: 0.85 },
     countryLine: { width: '38%', height: 10, opacity: 0.6 },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../../theme';
 import Button from '../../layout/Button';
 import Card from '../../layout/Card';
+import useIsCompactLayout from '../../layout/hooks/useIsCompactLayout';
 import IntentChips from '../../profile/components/IntentChips';
 import LocalTime from '../../profile/components/LocalTime';
 import ProfileTile from '../../profile/components/ProfileTile';
@@ -15,6 +16,7 @@ import LikeComment from './LikeComment';
 const LikeCard = ({ like, onSwipe }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactLayout();
   const { profile, priority } = like;
 
   const renderAction = (action, label, buttonProps) => (
@@ -33,7 +35,7 @@ const LikeCard = ({ like, onSwipe }) => {
         <ProfileTile profile={profile} style={[styles.startColumn, styles.tile]} />
         <View style={[styles.endColumn, styles.summary]}>
           {priority && <LikeChip isPriority />}
-          <LocalTime profile={profile} isCountryVisible />
+          <LocalTime profile={profile} isCountryVisible={!isCompact} />
           <IntentChips profile={profile} hasIcons={false} />
           <InterestChips interests={profile.interests} isSingleLine />
         </View>

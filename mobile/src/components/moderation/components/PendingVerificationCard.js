@@ -22,6 +22,7 @@ const PendingVerificationCard = ({ item: attempt }) => {
 
   const handleReject = async () => {
     const isConfirmed = await confirm({
+      icon: 'close-circle',
       title: t('moderation.rejectVerificationTitle'),
       message: t('moderation.rejectVerificationMessage'),
       confirmLabel: t('moderation.reject'),

@@ -8,6 +8,7 @@ import Button from '../../layout/Button';
 import { formatMemberName } from '../utils/memberNames';
 import RemovePhotoSheet from './RemovePhotoSheet';
 
+const ACTION_ICONS = { dismiss: 'checkmark-done', warn: 'warning', suspend: 'pause', ban: 'ban' };
 const DESTRUCTIVE_ACTIONS = ['suspend', 'ban'];
 
 /** Calls `onDecide({action, photoId})` once the moderator has confirmed an action on `report`. */
@@ -20,6 +21,7 @@ const ReportActions = ({ report, pendingAction, onDecide }) => {
   const confirmAction = async (action) => {
     const name = formatMemberName(report.member, t);
     const isConfirmed = await confirm({
+      icon: ACTION_ICONS[action],
       title: t(`moderation.confirmations.${action}.title`, { name }),
       message: t(`moderation.confirmations.${action}.message`),
       confirmLabel: t(`moderation.actions.${action}`),

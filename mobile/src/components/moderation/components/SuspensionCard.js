@@ -23,6 +23,7 @@ const SuspensionCard = ({ item: { member, reason, createdAt } }) => {
 
   const handleLift = async () => {
     const isConfirmed = await confirm({
+      icon: 'lock-open',
       title: t('moderation.liftTitle'),
       message: t('moderation.liftMessage', { name: formatMemberName(member, t) }),
       confirmLabel: t('moderation.lift'),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import useIsRightToLeft from '../../../i18n/useIsRightToLeft';
 import { useStyles } from '../../../theme';
 import CommentButton from '../../feed/components/CommentButton';
 import { SWIPE_ACTIONS } from '../../feed/utils/swipeActions';
@@ -14,6 +15,8 @@ import ProfileTile from '../../profile/components/ProfileTile';
 const PickCard = ({ pick, onSwipe, onComment }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  // As in the feed, Pass is on the left in every language.
+  const flexDirection = useIsRightToLeft() ? 'row-reverse' : 'row';
   const { kind, count } = pick.reason;
   const reasonKey = kind === 'same_distance_approach' ? pick.distanceApproach : kind;
 
@@ -36,7 +39,7 @@ const PickCard = ({ pick, onSwipe, onComment }) => {
           {t(`picks.reasons.${reasonKey}`, { count })}
         </AppText>
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, { flexDirection }]}>
         {Object.entries(SWIPE_ACTIONS).map(([action, { icon, color }]) => (
           <IconButton
             key={action}
@@ -63,6 +66,6 @@ const createStyles = ({ colors }) =>
     commentButton: { position: 'absolute', top: 2, end: 2 },
     reason: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 5, padding: 10 },
     reasonText: { flex: 1 },
-    actions: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider },
+    actions: { borderTopWidth: 1, borderTopColor: colors.divider },
     action: { flexGrow: 1 },
   });

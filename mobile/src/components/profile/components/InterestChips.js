@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { formatNumber } from '../../../i18n';
 import useAccount from '../../../state/hooks/useAccount';
@@ -11,10 +12,13 @@ const MAX_SINGLE_LINE_COUNT = 3;
 
 /** Interests, with the shared ones first and checked. `isSingleLine` shows the overflow as "+2". */
 const InterestChips = ({ interests, isSingleLine = false }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   // The profile is null while onboarding previews the member's own card.
   const ownInterests = useAccount().profile?.interests ?? [];
-  const [fittingCount, setFittingCount] = useState(MAX_SINGLE_LINE_COUNT);
+  const { width, fontScale } = useWindowDimensions();
+  const layoutKey = [width, fontScale, i18n.language].join();
+  const [fittingCounts, setFittingCounts] = useState({});
+  const fittingCount = fittingCounts[layoutKey] ?? MAX_SINGLE_LINE_COUNT;
 
   const isShared = (interest) => ownInterests.includes(interest);
   const sortedInterests = [...interests].sort(
@@ -25,11 +29,13 @@ const InterestChips = ({ interests, isSingleLine = false }) => {
 
   const handleChipLayout = ({ nativeEvent: { layout } }) => {
     const hasWrapped = layout.y > layout.height / 2;
-    if (isSingleLine && hasWrapped && fittingCount > 1) setFittingCount(fittingCount - 1);
+    if (isSingleLine && hasWrapped && fittingCount > 1) {
+      setFittingCounts({ [layoutKey]: fittingCount - 1 });
+    }
   };
 
   return (
-    <ChipRow key={fittingCount}>
+    <ChipRow key={`${layoutKey},${fittingCount}`}>
       {visibleInterests.map((interest) => (
         <Chip
           key={interest}

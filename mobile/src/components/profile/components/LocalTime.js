@@ -28,6 +28,7 @@ const LocalTime = ({ profile, isCountryVisible = false, isDifferenceVisible = fa
         variant="caption"
         color="textMuted"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={styles.text}
       >
         {text}

@@ -104,7 +104,7 @@ const ProfileDetailContent = ({ profile, incomingLike, canSwipe }) => {
         <View style={[styles.swipeBar, { paddingBottom: insets.bottom }]}>
           <LinearGradient
             colors={[`${colors.screenBackground}00`, colors.screenBackground]}
-            locations={[0, 0.7]}
+            locations={[0, 0.5]}
             style={[StyleSheet.absoluteFill, styles.fade]}
           />
           <SwipeButtons onSwipe={(action) => handleSwipe(profile, action)} />
@@ -141,7 +141,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       columnGap: spacing.md,
     },
     commentButton: { position: 'absolute', end: spacing.gutter, bottom: radii.card + spacing.md },
-    fade: { pointerEvents: 'none' },
+    fade: { top: -spacing.lg, pointerEvents: 'none' },
     swipeBar: { position: 'absolute', bottom: 0, start: 0, end: 0, pointerEvents: 'box-none' },
     photo: { width: '100%', aspectRatio: 4 / 5, borderRadius: radii.card },
   });

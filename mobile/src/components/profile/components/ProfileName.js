@@ -25,5 +25,5 @@ export default ProfileName;
 
 const styles = StyleSheet.create({
   row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

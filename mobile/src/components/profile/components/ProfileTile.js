@@ -31,8 +31,14 @@ const ProfileTile = ({ profile, style }) => {
     >
       <ProfilePhoto profile={profile} isThumbnail style={StyleSheet.absoluteFill} />
       <PhotoScrim style={styles.caption}>
-        <ProfileName profile={profile} variant="button" color="onFill" numberOfLines={2} />
-        <AppText variant="chip" color="onFillMuted">
+        <ProfileName
+          profile={profile}
+          variant="button"
+          color="onFill"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        />
+        <AppText variant="chip" color="onFillMuted" maxFontSizeMultiplier={1.3}>
           {`${getCountryFlag(homeCountry)} ${difference}`}
         </AppText>
       </PhotoScrim>

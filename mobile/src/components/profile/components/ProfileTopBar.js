@@ -31,6 +31,7 @@ const ProfileTopBar = ({ profile: { userId, name }, scrollOffset, photoHeight, o
     {
       label: t('safety.report'),
       icon: 'flag-outline',
+      isDestructive: true,
       onPress: async () => {
         if (await reportMember({ userId, name, context: 'profile' })) onHidden();
       },

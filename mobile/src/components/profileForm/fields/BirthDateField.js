@@ -46,6 +46,7 @@ const BirthDateField = ({ control, autoFocus = false, onSubmitEditing }) => {
             onChangeText={(text) => handleChangeText(index, text)}
             onSubmitEditing={onSubmitEditing}
             maxLength={DATE_PART_LENGTHS[part]}
+            maxFontSizeMultiplier={1.5}
             inputMode="numeric"
             autoComplete={`birthdate-${part}`}
             autoFocus={autoFocus && index === 0}

@@ -71,6 +71,7 @@ const usePhotoEditor = (confirmChange) => {
 
   const removePhoto = async (photoId) => {
     const isConfirmed = await confirm({
+      icon: 'trash',
       title: t('profileForm.removePhotoTitle'),
       confirmLabel: t('profileForm.remove'),
       isDestructive: true,

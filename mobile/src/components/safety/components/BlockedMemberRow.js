@@ -23,6 +23,7 @@ const BlockedMemberRow = ({ member }) => {
 
   const handleUnblock = async () => {
     const isConfirmed = await confirm({
+      icon: 'lock-open',
       title: t('safety.unblockTitle', { name: member.name }),
       message: t('safety.unblockMessage'),
       confirmLabel: t('safety.unblock'),

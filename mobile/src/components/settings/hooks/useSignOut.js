@@ -21,6 +21,7 @@ const useSignOut = () => {
 
   const confirmSignOut = async () => {
     const isConfirmed = await confirm({
+      icon: 'log-out',
       title: t('settings.signOutTitle'),
       message: t(hasUnsentEntries ? 'settings.signOutUnsentMessage' : 'settings.signOutMessage'),
       confirmLabel: t('common.signOut'),

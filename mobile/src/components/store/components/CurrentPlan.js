@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 6,
   },
-  plan: { flexShrink: 1, paddingStart: 4 },
+  plan: { flexShrink: 1 },
 });
