@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { longPress, submitMessage } from '../support/input';
 import { getButton, getMessageInput, getMessageList } from '../support/locators';
 import { answerDialog, openChat, openTab } from '../support/navigation';
-import { holdRequests, SOCKET_URL_PATTERN } from '../support/network';
+import { blockSocket, holdRequests, SOCKET_URL_PATTERN } from '../support/network';
 import { captureScreen, captureState } from '../support/screenshots';
 
 let mateo;
@@ -51,7 +51,7 @@ test('matches and chat', async ({ createMember, openApp }) => {
   await getButton(page, 'Cancel call').click();
   await captureState(page, 'call-cancel-dialog', 'Cancel this call date?');
   await answerDialog(page, 'Cancel call');
-  await captureState(page, 'call-cancelled', 'Call date cancelled');
+  await captureState(page, 'call-cancelled', 'Cancelled');
   await getButton(page, 'Language you write in').click();
   await captureState(page, 'chat-writing-language', 'Deutsch');
   await getButton(page, 'Close').click();
@@ -59,6 +59,10 @@ test('matches and chat', async ({ createMember, openApp }) => {
   await captureState(page, 'chat-menu', 'View profile');
   await getButton(page, 'Unmatch').click();
   await captureState(page, 'chat-unmatch', 'Unmatch Yuki?');
+  await answerDialog(page, 'Cancel');
+  await getButton(page, 'More options').click();
+  await getButton(page, 'View profile').click();
+  await captureState(page, 'profile-detail-match', 'Your hours together');
 });
 
 test('call dates and chat states', async ({ openApp }) => {
@@ -114,11 +118,20 @@ test('chat loading and errors', async ({ createDevice }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'chat-loading');
   failRequests();
-  await captureState(page, 'chat-error', 'Retry');
+  await captureState(page, 'chat-error', 'Load more');
   await submitMessage(page, 'Good morning!');
   await captureState(page, 'chat-failed-message', 'Delete');
   await getButton(page, 'Delete').click();
   await captureState(page, 'chat-delete-dialog', 'Delete this message?');
+});
+
+test('chat without a socket', async ({ createDevice }) => {
+  const page = await createDevice(mateo);
+  await blockSocket(page);
+  await page.goto('/');
+  await openChat(page, 'Yuki');
+  await submitMessage(page, 'Good morning!');
+  await captureState(page, 'chat-cannot-connect', 'Chat can’t connect');
 });
 
 test('translation states @exclusive', async ({ openApp, setFakes }) => {

@@ -3,8 +3,13 @@ import { expect, test } from '../support/fixtures';
 import { dragTopCard, scrollToElement } from '../support/input';
 import { getButton, getHeading, getOfflineBanner, getProfileCards } from '../support/locators';
 import { openTab } from '../support/navigation';
-import { holdRequests } from '../support/network';
-import { captureScreen, captureState } from '../support/screenshots';
+import { holdRequests, stubResponse } from '../support/network';
+import {
+  captureMatch,
+  captureScreen,
+  captureState,
+  waitForRendering,
+} from '../support/screenshots';
 
 let mateo;
 
@@ -26,13 +31,6 @@ test('feed, profile detail and match', async ({ createMember, openApp }) => {
   const page = await openApp(mateo);
   await captureState(page, 'feed-full', 'Translated from Japanese');
 
-  await dragTopCard(page, 130);
-  await captureScreen(page, 'feed-drag-like');
-  await page.mouse.move(0, 200, { steps: 6 });
-  await captureScreen(page, 'feed-drag-pass');
-  await page.mouse.move(page.viewportSize().width / 2 - 55, 200, { steps: 6 });
-  await page.mouse.up();
-
   await getButton(page, 'Like with a comment').click();
   await page.getByRole('textbox').fill('Which trail would you take me on first?');
   await captureScreen(page, 'feed-comment');
@@ -46,14 +44,30 @@ test('feed, profile detail and match', async ({ createMember, openApp }) => {
   await captureScreen(page, 'profile-detail-scrolled', () =>
     scrollToElement(getHeading(page, 'Handling distance')),
   );
-  await captureScreen(page, 'profile-detail-end', () => scrollToElement(getButton(page, 'Block')));
+  await captureScreen(page, 'profile-detail-end', () =>
+    scrollToElement(page.getByRole('img', { name: 'Yuki, photo 3 of 3' })),
+  );
   await getButton(page, 'More options').click();
   await captureScreen(page, 'profile-detail-menu');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Like').click();
-  await expect(page.getByRole('heading', { name: 'It’s a match' })).toBeVisible();
-  await captureScreen(page, 'match');
+  await captureMatch(page, 'match');
+});
+
+test('card stamps', async ({ createMember, openApp }) => {
+  await createMember('camila');
+  await createMember('yuki');
+  const page = await openApp(mateo);
+  for (const [action, distance] of Object.entries({ like: 130, pass: -130 })) {
+    await captureScreen(page, `feed-drag-${action}`, async () => {
+      // A reload ends the previous drag without a swipe.
+      await page.reload();
+      await page.mouse.up();
+      await dragTopCard(page, distance);
+      await waitForRendering(page);
+    });
+  }
 });
 
 test('long texts', async ({ createMember, openApp }) => {
@@ -138,8 +152,9 @@ test('offline lists and unavailable profile', async ({ createMember, openApp }) 
   await getProfileCards(page, 'Yuki').click();
   await captureState(page, 'profile-detail-unavailable', 'This profile is no longer available');
 
-  await createMember('hana');
+  await sendLike(await createMember('hana'), mateo);
   await page.reload();
+  await openTab(page, 'picks');
   await expect(getProfileCards(page, 'Hana')).toBeVisible();
   await page.context().setOffline(true);
   await captureTabs(page, 'offline', getOfflineBanner(page));
@@ -153,4 +168,12 @@ test('paused member', async ({ createMember, openApp }) => {
   await captureScreen(page, 'feed-paused');
   await getButton(page, 'Boost').click();
   await captureState(page, 'boost-paused', 'Be seen first');
+});
+
+test('error boundary', async ({ createDevice }) => {
+  const page = await createDevice(mateo);
+  const incompleteProfile = { userId: mateo.id };
+  await stubResponse(page, '/feed*', { json: { items: [incompleteProfile], nextCursor: null } });
+  await page.goto('/');
+  await captureState(page, 'app-crash', 'Your matches and messages are safe');
 });

@@ -3,7 +3,7 @@ import { getAppText } from '../support/appText';
 import { expect, test } from '../support/fixtures';
 import { getControl, getProfileCards } from '../support/locators';
 import { openChat, openTab } from '../support/navigation';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureMatch, captureScreen, captureState } from '../support/screenshots';
 import { createStepAnswers, signInWithPhone, waitForStep } from '../support/signUp';
 
 // Long words, a script without spaces, right to left, and two scripts with tall glyphs.
@@ -67,7 +67,7 @@ for (const [locale, greeting] of Object.entries(GREETINGS_BY_LOCALE)) {
     await getProfileCards(page, 'Camila', language).click();
     await captureLocalized(page, 'profile-detail', 'profile.hoursTogether');
     await clickButton(page, 'feed.like');
-    await captureLocalized(page, 'match', 'match.sayHello');
+    await captureMatch(page, `${language}/match`, language);
     await clickButton(page, 'match.keepBrowsing');
     await openTab(page, 'profile', language);
     await captureLocalized(page, 'profile-tab', 'settings.editProfile');

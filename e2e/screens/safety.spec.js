@@ -1,4 +1,5 @@
 import { createMatch, createReport, decideReport } from '../support/api';
+import { getAppText } from '../support/appText';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { answerDialog, clickRow, openChat, openSetting, openTab } from '../support/navigation';
@@ -73,6 +74,7 @@ test('block and report', async ({ createMember, openApp }) => {
 
 test('notices and banners', async ({ createMember, openApp }) => {
   const moderator = await createMember('robin');
+  await createMatch(noah, emma);
   const { photos } = await noah.callApi('GET /me');
   const page = await openApp(noah);
   await openTab(page, 'profile');
@@ -94,4 +96,7 @@ test('notices and banners', async ({ createMember, openApp }) => {
   await applyDecision('scam', { action: 'suspend' });
   await expect(getButton(page, 'Contact support')).toBeVisible();
   await captureScreen(page, 'safety-suspended');
+  await openTab(page, 'matches');
+  await getButton(page, 'Emma').click();
+  await captureState(page, 'safety-suspended-chat', getAppText('errors.account_suspended'));
 });

@@ -2,7 +2,7 @@ import { createSession } from '../support/api';
 import { getAppText } from '../support/appText';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
-import { answerDialog } from '../support/navigation';
+import { answerDialog, clickRow } from '../support/navigation';
 import { holdRequests, stubResponse } from '../support/network';
 import { captureScreen, captureState } from '../support/screenshots';
 import {
@@ -92,6 +92,13 @@ test('onboarding errors', async ({ openApp, createPhone }) => {
   await page.getByRole('textbox', { name: 'Year' }).fill('2020');
   await getButton(page, 'Continue').click();
   await captureState(page, 'onboarding-underage', 'You must be 18 or older');
+});
+
+test('home country sheet', async ({ openApp, createPhone }) => {
+  const page = await openApp(await createSession(createPhone()));
+  await advanceToStep(page, 'home');
+  await clickRow(page, 'Home country');
+  await captureState(page, 'onboarding-home-countries', 'Albania');
 });
 
 test('onboarding photo states', async ({ openApp, createPhone }) => {

@@ -2,6 +2,7 @@ import { setAppFake } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
 import { scrollToElement } from '../support/input';
 import { getButton } from '../support/locators';
+import { clickRow } from '../support/navigation';
 import { abortNextRequest } from '../support/network';
 import { captureScreen, captureState } from '../support/screenshots';
 
@@ -42,6 +43,8 @@ test('store', async ({ openApp }) => {
   await getButton(page, 'Continue').click();
   await getButton(page, 'Priority Like').click();
   await captureState(page, 'store-plus-member', 'Active until');
+  await clickRow(page, 'Priority Likes: 5');
+  await captureState(page, 'store-pack-success', 'Added to your balance');
 });
 
 test('boost', async ({ openApp }) => {

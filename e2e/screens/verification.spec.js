@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
 import { clickRow, openSetting } from '../support/navigation';
 import { stubResponse } from '../support/network';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureScreen, captureState, waitForRendering } from '../support/screenshots';
 
 test('scan and its results', async ({ createMember, openApp, setFakes }) => {
   const page = await openApp(await createMember('robin', { role: 'member' }));
@@ -18,6 +18,7 @@ test('scan and its results', async ({ createMember, openApp, setFakes }) => {
   await captureScreen(page, 'verification-turning', async () => {
     await getButton(page, 'Start scan').click();
     await expect(getHeading(page, 'Turn your head to one side')).toBeVisible();
+    await waitForRendering(page);
   });
   await expect(getButton(page, 'Start scan')).toBeEnabled();
   await captureState(page, 'verification-upload-error', 'Too many tries');

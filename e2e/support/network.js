@@ -5,18 +5,27 @@ export const SOCKET_URL_PATTERN = new RegExp(`:${API_PORT}/`);
 
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error' } };
 
-/**
- * Makes the API unreachable for `page` and returns a function that restores it. Unlike
- * `setOffline`, it lets the page reload, which stands for a restart of the app.
- */
-export const blockApi = async (page) => {
+/** Closes each new chat socket of `page`, and returns a function that lets them connect again. */
+export const blockSocket = async (page) => {
   let isBlocked = true;
-  await page.route(`${API_URL}/**`, (route) => (isBlocked ? route.abort() : route.continue()));
   await page.routeWebSocket(SOCKET_URL_PATTERN, (socket) =>
     isBlocked ? socket.close() : socket.connectToServer(),
   );
   return () => {
     isBlocked = false;
+  };
+};
+
+/**
+ * Makes the API unreachable for `page` and returns a function that restores it. Unlike
+ * `setOffline`, it lets the page reload, which stands for a restart of the app.
+ */
+export const blockApi = async (page) => {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  const restoreSocket = await blockSocket(page);
+  return async () => {
+    await page.unroute(`${API_URL}/**`);
+    restoreSocket();
   };
 };
 

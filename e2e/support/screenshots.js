@@ -1,11 +1,15 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
 
+import { getControl } from './locators';
+
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../output/screens');
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const TRANSITION_DURATION_MS = 350;
+const MATCH_ANIMATION_DURATION_MS = 1000;
+const HIDDEN_DEV_BUTTON_STYLE = '[aria-label="Dev panel"] { visibility: hidden }';
 
-const waitForRendering = async (page) => {
+export const waitForRendering = async (page) => {
   await page.waitForFunction(() => {
     const images = [...document.images];
     // A lazy image outside the viewport would never complete.
@@ -33,7 +37,10 @@ export const captureScreen = async (page, name, prepareState) => {
       });
       await prepareState?.();
       const fileName = `${name}.${viewport.width}-${colorScheme}.png`;
-      await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
+      await page.screenshot({
+        path: path.join(SCREENSHOT_DIRECTORY, fileName),
+        style: HIDDEN_DEV_BUTTON_STYLE,
+      });
     }
   }
   await page.setViewportSize(initialViewport);
@@ -44,4 +51,10 @@ export const captureState = async (page, name, expectedText) => {
   const text = page.getByText(expectedText).filter({ visible: true }).last();
   await expect(text).toBeVisible();
   await captureScreen(page, name, () => expect(text).toBeVisible());
+};
+
+export const captureMatch = async (page, name, language) => {
+  await expect(getControl(page, 'heading', 'match.title', language)).toBeVisible();
+  await page.waitForTimeout(MATCH_ANIMATION_DURATION_MS);
+  await captureScreen(page, name);
 };

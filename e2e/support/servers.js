@@ -21,6 +21,8 @@ const backendOptions = {
     DATABASE_URL: replacePath(process.env.DATABASE_URL ?? 'postgresql:///', '/same_moon_e2e'),
     REDIS_URL: replacePath(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379', '/14'),
     MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'media'),
+    // The screen benchmark fills a chat with thousands of messages.
+    MESSAGE_RATE_LIMIT: '100000/minute',
   },
   timeout: 120_000,
 };

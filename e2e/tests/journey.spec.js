@@ -45,7 +45,7 @@ const saveOnlyCountry = async (page, countryName, language) => {
   await getControl(page, 'button', 'preferences.save', language).click();
 };
 
-/** Passes on the demo members who rank above `name`. */
+/** Passes on the members who rank above `name`. */
 const advanceToCard = async (page, name, language) => {
   const topCard = getProfileCards(page, '', language);
   while (!(await topCard.getAttribute('aria-label')).includes(name)) {

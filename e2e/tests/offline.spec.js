@@ -1,9 +1,9 @@
 import { createMatch, sendMessages } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { submitMessage } from '../support/input';
-import { getMessageList, getOfflineBanner, getProfileCards } from '../support/locators';
+import { getButton, getMessageList, getOfflineBanner, getProfileCards } from '../support/locators';
 import { openChat, openTab } from '../support/navigation';
-import { blockApi } from '../support/network';
+import { blockApi, blockSocket } from '../support/network';
 
 let mateo;
 let yuki;
@@ -48,10 +48,41 @@ test('queued messages survive a restart and are delivered in order', async ({ op
   await page.reload();
   await openChat(page, 'Yuki');
   await expect(page.getByText('Sending…')).toHaveCount(2);
-  restoreApi();
+  await restoreApi();
 
   await expect(page.getByText(/^Sent /)).toBeVisible();
   expect(await listDeliveredTexts()).toEqual(['First', 'Second']);
+});
+
+test('a message waits, with an explanation, while only the socket is blocked', async ({
+  createDevice,
+}) => {
+  const page = await createDevice(mateo);
+  const restoreSocket = await blockSocket(page);
+  await page.goto('/');
+  await openChat(page, 'Yuki');
+
+  await submitMessage(page, 'Hello');
+  await expect(page.getByText(/^Chat can’t connect/)).toBeVisible();
+  restoreSocket();
+
+  await expect(page.getByText(/^Sent /)).toBeVisible();
+  await expect(page.getByText(/^Chat can’t connect/)).toBeHidden();
+});
+
+test('picks are available offline after one swipe', async ({ createMember, openApp }) => {
+  await createMember('camila');
+  await createMember('hana');
+  const page = await openApp(mateo);
+  await getButton(page, 'Pass').click();
+  await page.waitForFunction(() => localStorage.getItem('persist:api')?.includes('getPicks'));
+
+  await blockApi(page);
+  await page.reload();
+  await openTab(page, 'picks');
+
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(getProfileCards(page)).toBeVisible();
 });
 
 test('a cold start without the server shows the cached screens', async ({
