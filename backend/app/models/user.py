@@ -20,6 +20,11 @@ from app.models.enums import (
 
 MIN_APPROVED_PHOTO_COUNT = 2
 
+_IS_LISTABLE = (
+    "status = 'active' AND birth_date IS NOT NULL"
+    f" AND approved_photo_count >= {MIN_APPROVED_PHOTO_COUNT}"
+)
+
 
 class User(Base):
     __tablename__ = "users"
@@ -71,12 +76,10 @@ class User(Base):
     approved_photo_count: Mapped[int] = mapped_column(default=0)
 
     is_unlimited: Mapped[bool] = mapped_column(Computed("tier = 'unlimited'", persisted=True))
+    # A listable member's likes appear on Likes pages. A discoverable one also appears in feeds.
+    is_listable: Mapped[bool] = mapped_column(Computed(_IS_LISTABLE, persisted=True))
     is_discoverable: Mapped[bool] = mapped_column(
-        Computed(
-            "status = 'active' AND NOT paused AND birth_date IS NOT NULL"
-            f" AND approved_photo_count >= {MIN_APPROVED_PHOTO_COUNT}",
-            persisted=True,
-        )
+        Computed(f"{_IS_LISTABLE} AND NOT paused", persisted=True)
     )
     rank_score: Mapped[datetime] = mapped_column(
         DateTime,
@@ -103,6 +106,7 @@ class User(Base):
         Index(
             None, "home_country", "gender", "birth_date", postgresql_where=text("is_discoverable")
         ),
+        Index("ix_users_unlistable", "id", postgresql_where=text("NOT is_listable")),
         Index(None, "boost_until", postgresql_where=text("boost_until IS NOT NULL")),
         Index(None, "tier_expires_at", postgresql_where=text("tier_expires_at IS NOT NULL")),
         Index(None, "status", "status_changed_at", postgresql_where=text("status <> 'active'")),

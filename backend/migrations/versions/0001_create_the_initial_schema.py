@@ -361,10 +361,19 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "is_listable",
+            sa.Boolean(),
+            sa.Computed(
+                "status = 'active' AND birth_date IS NOT NULL AND approved_photo_count >= 2",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "is_discoverable",
             sa.Boolean(),
             sa.Computed(
-                "status = 'active' AND NOT paused AND birth_date IS NOT NULL AND approved_photo_count >= 2",
+                "status = 'active' AND birth_date IS NOT NULL AND approved_photo_count >= 2 AND NOT paused",
                 persisted=True,
             ),
             nullable=False,
@@ -425,6 +434,13 @@ def upgrade() -> None:
         ["tier_expires_at"],
         unique=False,
         postgresql_where=sa.text("tier_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_users_unlistable",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_listable"),
     )
     op.create_table(
         "allowances",
@@ -873,6 +889,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("allowances")
+    op.drop_index(
+        "ix_users_unlistable", table_name="users", postgresql_where=sa.text("NOT is_listable")
+    )
     op.drop_index(
         op.f("ix_users_tier_expires_at"),
         table_name="users",

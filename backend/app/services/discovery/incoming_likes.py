@@ -5,28 +5,30 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import Row, Select, bindparam, func, select, tuple_
+from sqlalchemy import Row, Select, bindparam, exists, func, select, tuple_
+from sqlalchemy.orm import aliased
 
 from app.models import Like, Photo, User
 from app.models.enums import LikeState, PhotoModeration, Tier
-from app.models.user import MIN_APPROVED_PHOTO_COUNT
 from app.schemas.swipe import BlurredLike, IncomingLike, LikesPage
 from app.services.accounts.public_profiles import build_public_profiles, get_profile_source
 from app.services.billing.allowances import get_effective_tier
 from app.services.pagination import PageRequest, decode_cursor, split_page
 from app.services.safety.scam_detection import contains_payment_details
-from app.services.safety.visibility import VIEWER_ID, build_visibility_filter
+from app.services.safety.visibility import VIEWER_ID, select_hidden_user_ids
 from app.services.translation.translation_cache import SourceText, request_translations
 from app.unit_of_work import UnitOfWork
 
 
 def _select_listed_likes(*columns: Any) -> Select[*tuple[Any, ...]]:
+    # Few members are not listable, so a count reads their small index instead of each sender's row.
+    sender = aliased(User)
     return (
         select(*columns)
-        .join_from(Like, User, User.id == Like.from_user_id)
+        .select_from(Like)
         .where(Like.to_user_id == VIEWER_ID, Like.state == LikeState.PENDING)
-        .where(User.approved_photo_count >= MIN_APPROVED_PHOTO_COUNT)
-        .where(build_visibility_filter(VIEWER_ID))
+        .where(~exists().where(sender.id == Like.from_user_id, ~sender.is_listable))
+        .where(Like.from_user_id.not_in(select_hidden_user_ids(VIEWER_ID)))
     )
 
 
@@ -40,6 +42,7 @@ _SENDER_PREVIEW = (
 )
 _SELECT_FIRST_PAGE = (
     _select_listed_likes(Like, User, _SENDER_PREVIEW)
+    .join(User, User.id == Like.from_user_id)
     .order_by(*(column.desc() for column in _ORDER_COLUMNS))
     .limit(bindparam("limit"))
 )
@@ -52,7 +55,7 @@ _SELECT_LISTED_LIKE = _select_listed_likes(Like.id).where(Like.id == bindparam("
 
 
 async def list_likes(uow: UnitOfWork, viewer: User, page: PageRequest) -> LikesPage:
-    """Counting checks every sender, so later pages take `total_count` from the cursor."""
+    """Counting reads every pending like, so later pages take `total_count` from the cursor."""
     parameters: dict[str, object] = {"viewer_id": viewer.id, "limit": page.limit + 1}
     if page.cursor:
         query = _SELECT_NEXT_PAGE
