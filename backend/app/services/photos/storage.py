@@ -4,6 +4,7 @@ The file system is not transactional, so every file without a committed owner ha
 row. A rollback or a crash therefore leaves no orphaned file, and no task scans the directory.
 """
 
+import asyncio
 from collections.abc import Iterable, Mapping
 from contextlib import suppress
 from datetime import timedelta
@@ -25,7 +26,6 @@ DELETION_BATCH_SIZE = 500
 
 # One thread switch per file, where `aiofiles.open` takes three.
 _read_bytes = aiofiles.os.wrap(Path.read_bytes)
-_write_bytes = aiofiles.os.wrap(Path.write_bytes)
 
 
 def build_photo_key(photo_id: UUID, size: PhotoSize) -> str:
@@ -62,11 +62,15 @@ async def write_files(uow: UnitOfWork, contents_by_key: Mapping[str, bytes]) -> 
     uow.session.add(deletion)
     await uow.commit()
 
-    for key, content in contents_by_key.items():
-        path = uow.settings.media_directory / key
-        await aiofiles.os.makedirs(path.parent, exist_ok=True)
-        await _write_bytes(path, content)
+    await asyncio.to_thread(_write_contents, uow.settings.media_directory, contents_by_key)
     await uow.session.delete(deletion)
+
+
+def _write_contents(media_directory: Path, contents_by_key: Mapping[str, bytes]) -> None:
+    for key, content in contents_by_key.items():
+        path = media_directory / key
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.write_bytes(content)
 
 
 def schedule_file_deletion(uow: UnitOfWork, keys: Iterable[str]) -> None:
