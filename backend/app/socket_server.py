@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator
+from typing import Any
 from uuid import UUID
 
 import socketio
@@ -21,8 +22,30 @@ _library_logger = logging.getLogger("socketio")
 _library_logger.setLevel(logging.ERROR)
 
 
-class _DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
+class _LocalManager(socketio.AsyncManager):  # type: ignore[misc]
+    """Applies `emit` and `close_room` to the sockets of this process."""
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self._emit_tasks: set[asyncio.Task[None]] = set()
+
+    async def emit(
+        self, event: str, data: object, namespace: str, room: str | list[str], **options: Any
+    ) -> None:
+        """Start the delivery without awaiting it.
+
+        One task handles all events from Redis. Awaiting costs it three loop iterations per event,
+        so it would fall ever further behind in a busy process.
+        """
+        if any(self.get_participants(namespace, room)):
+            task = asyncio.create_task(super().emit(event, data, namespace, room, **options))
+            self._emit_tasks.add(task)
+            task.add_done_callback(self._emit_tasks.discard)
+
     async def close_room(self, room: str, namespace: str) -> None:
+        """Disconnect the room's sockets, after the events that were emitted earlier."""
+        if self._emit_tasks:
+            await asyncio.wait(self._emit_tasks)
         await self.disconnect_local_sockets(room, namespace)
 
     async def disconnect_local_sockets(self, room: str | None = None, namespace: str = "/") -> None:
@@ -30,11 +53,8 @@ class _DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
             await self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
-class _ClientManager(socketio.AsyncRedisManager, _DisconnectingManager):  # type: ignore[misc]
-    """Closing a room disconnects its sockets in every process.
-
-    The Redis manager broadcasts `close_room`, and each process passes it to the next base class.
-    """
+class _ClientManager(socketio.AsyncRedisManager, _LocalManager):  # type: ignore[misc]
+    """The Redis manager broadcasts each call, and every process passes it to `_LocalManager`."""
 
     async def _listen(self) -> AsyncIterator[bytes]:
         """Yield the published events. This is the hook that `AsyncPubSubManager` documents.

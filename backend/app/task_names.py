@@ -17,6 +17,6 @@ class TaskName(StrEnum):
     RECHECK_PHOTO = auto()
     RETRY_FACE_MATCHES = auto()
     RETRY_PHOTO_CHECKS = auto()
-    SEND_NOTIFICATION = auto()
+    SEND_NOTIFICATIONS = auto()
     TRANSLATE_MESSAGES = auto()
     TRANSLATE_TEXTS = auto()

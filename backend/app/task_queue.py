@@ -2,6 +2,7 @@
 
 import asyncio
 import time
+from collections import defaultdict
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
@@ -40,6 +41,7 @@ class TaskQueue:
         self._executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="task-queue")
         self._delayed_names: set[TaskName] = set()
         self._next_publish_times: dict[TaskName, float] = {}
+        self._batches = defaultdict[TaskName, list[object]](list)
 
     async def enqueue_task(self, name: TaskName, arguments: dict[str, object]) -> None:
         """Publish a task. One without `arguments` is published at most once per interval.
@@ -51,6 +53,13 @@ class TaskQueue:
         elif name not in self._delayed_names:
             await self._wait_for_interval(name)
             await self._publish_task(name, arguments)
+
+    async def enqueue_batch_item(self, name: TaskName, item: object) -> None:
+        """Publish the items of one interval as a single task, in its `batch` argument."""
+        self._batches[name].append(item)
+        if name not in self._delayed_names:
+            await self._wait_for_interval(name)
+            await self._publish_task(name, {"batch": self._batches.pop(name)})
 
     async def _wait_for_interval(self, name: TaskName) -> None:
         self._delayed_names.add(name)

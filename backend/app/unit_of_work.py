@@ -1,7 +1,7 @@
 """The transaction of one request, socket event or task, and the effects that follow its commit."""
 
 import logging
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager
 from functools import partial
 from typing import Self
@@ -49,13 +49,23 @@ class UnitOfWork:
         self._pending_effects.append(callback)
 
     def emit_event(self, user_id: UUID, event: ServerEvent) -> None:
-        payload = event.model_dump(mode="json")
-        emit = self.runtime.socket_server.emit
-        self.run_after_commit(partial(emit, event.event_name, payload, to=get_user_room(user_id)))
+        self.broadcast_event([user_id], event)
+
+    def broadcast_event(self, user_ids: Iterable[UUID], event: ServerEvent) -> None:
+        """Emit the same event to several users, in one Redis message."""
+        # Socket.IO treats an empty list of rooms as all sockets.
+        if rooms := [get_user_room(user_id) for user_id in user_ids]:
+            payload = event.model_dump(mode="json")
+            emit = self.runtime.socket_server.emit
+            self.run_after_commit(partial(emit, event.event_name, payload, to=rooms))
 
     def enqueue_task(self, name: TaskName, /, **arguments: object) -> None:
         enqueue_task = self.runtime.task_queue.enqueue_task
         self.run_after_commit(partial(enqueue_task, name, to_jsonable_python(arguments)))
+
+    def enqueue_batch_item(self, name: TaskName, item: object) -> None:
+        enqueue_batch_item = self.runtime.task_queue.enqueue_batch_item
+        self.run_after_commit(partial(enqueue_batch_item, name, to_jsonable_python(item)))
 
     def close_user_sockets(self, user_id: UUID) -> None:
         self._close_room(get_user_room(user_id))

@@ -1,12 +1,16 @@
 """Push notifications. They contain no message text, so a locked screen shows nothing private."""
 
+import asyncio
 import logging
+from collections import defaultdict
+from dataclasses import dataclass
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, any_, bindparam, func, select
 
-from app.adapters import AdapterError, PushNotification
+from app.adapters import AdapterError, PushNotification, PushSender
 from app.clock import get_now
 from app.localization import get_text
 from app.models import AuthSession, Match, User
@@ -26,8 +30,20 @@ class NotificationKind(StrEnum):
     MESSAGE = auto()
 
 
-_SELECT_PUSH_TOKENS = select(AuthSession.push_token).where(
-    AuthSession.user_id == bindparam("user_id"), AuthSession.expires_at > bindparam("now")
+@dataclass(frozen=True)
+class NotificationRequest:
+    kind: NotificationKind
+    recipient_id: UUID
+    sender_id: UUID
+    conversation_id: UUID | None
+
+
+_SELECT_RECIPIENTS: Select[User, Any] = (
+    select(User, func.array_agg(AuthSession.push_token.distinct()))
+    .join(AuthSession)
+    .where(User.id == any_(bindparam("user_ids")))
+    .where(AuthSession.push_token.is_not(None), AuthSession.expires_at > bindparam("now"))
+    .group_by(User.id)
 )
 _SELECT_SENDER_NAME = select(User.name).where(
     User.id == bindparam("sender_id"), build_visibility_filter(VIEWER_ID)
@@ -45,47 +61,59 @@ def enqueue_notification(
     conversation_id: UUID | None,
 ) -> None:
     if uow.adapters.push_sender is not None:
-        uow.enqueue_task(
-            TaskName.SEND_NOTIFICATION,
-            kind=kind,
-            recipient_id=recipient_id,
-            sender_id=sender_id,
-            conversation_id=conversation_id,
-        )
+        request = NotificationRequest(kind, recipient_id, sender_id, conversation_id)
+        uow.enqueue_batch_item(TaskName.SEND_NOTIFICATIONS, request)
 
 
-async def send_notification(
-    uow: UnitOfWork,
-    kind: NotificationKind,
-    recipient_id: UUID,
-    sender_id: UUID,
-    conversation_id: UUID | None,
-) -> None:
-    """Notify each device of the recipient once. A failure is logged and not retried."""
+async def send_notifications(uow: UnitOfWork, batch: list[NotificationRequest]) -> None:
+    """Notify each device of each recipient once. A failure is logged and not retried."""
     push_sender = uow.adapters.push_sender
-    stored_tokens = await uow.session.scalars(
-        _SELECT_PUSH_TOKENS, {"user_id": recipient_id, "now": get_now()}
-    )
-    push_tokens = {token for token in stored_tokens if token}
-    if push_sender is None or not push_tokens:
+    if push_sender is None:
         return
+    requests_by_recipient_id = defaultdict(list)
+    for request in batch:
+        requests_by_recipient_id[request.recipient_id].append(request)
+    recipients = await uow.session.execute(
+        _SELECT_RECIPIENTS, {"user_ids": list(requests_by_recipient_id), "now": get_now()}
+    )
 
-    recipient = await uow.session.get_one(User, recipient_id)
+    pushes = []
+    for recipient, push_tokens in recipients:
+        for request in requests_by_recipient_id[recipient.id]:
+            if notification := await _prepare_notification(uow, recipient, request):
+                pushes += [(recipient.id, push_token, notification) for push_token in push_tokens]
+    await uow.commit()
+    await asyncio.gather(*(_send_push(uow, push_sender, *push) for push in pushes))
+
+
+async def _prepare_notification(
+    uow: UnitOfWork, recipient: User, request: NotificationRequest
+) -> PushNotification | None:
     # The name is selected only if the sender is still visible, and the match is still active.
     sender_name = await uow.session.scalar(
-        _SELECT_PARTNER_NAME if conversation_id else _SELECT_SENDER_NAME,
-        {"viewer_id": recipient_id, "sender_id": sender_id, "conversation_id": conversation_id},
+        _SELECT_PARTNER_NAME if request.conversation_id else _SELECT_SENDER_NAME,
+        {
+            "viewer_id": recipient.id,
+            "sender_id": request.sender_id,
+            "conversation_id": request.conversation_id,
+        },
     )
-    if sender_name is None or not _is_kind_enabled(recipient, kind):
-        return
+    if sender_name is None or not _is_kind_enabled(recipient, request.kind):
+        return None
+    return _build_notification(request.kind, recipient, sender_name, request.conversation_id)
 
-    notification = _build_notification(kind, recipient, sender_name, conversation_id)
-    await uow.commit()
-    for push_token in push_tokens:
-        try:
-            await call_adapter(uow, push_sender.send_notification(push_token, notification))
-        except AdapterError as error:
-            logger.warning("The %s notification to user %s failed: %s", kind, recipient_id, error)
+
+async def _send_push(
+    uow: UnitOfWork,
+    push_sender: PushSender,
+    recipient_id: UUID,
+    push_token: str,
+    notification: PushNotification,
+) -> None:
+    try:
+        await call_adapter(uow, push_sender.send_notification(push_token, notification))
+    except AdapterError as error:
+        logger.warning("A notification to user %s failed: %s", recipient_id, error)
 
 
 def _is_kind_enabled(recipient: User, kind: NotificationKind) -> bool:

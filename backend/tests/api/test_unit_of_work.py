@@ -1,3 +1,4 @@
+import asyncio
 from unittest.mock import AsyncMock
 from uuid import uuid4
 
@@ -5,7 +6,8 @@ import pytest
 
 from app.models import Preferences, User
 from app.routes.dependencies import Uow
-from app.schemas.events import AccountUpdatedEvent
+from app.schemas.events import AccountUpdatedEvent, LikeNewEvent
+from app.socket_server import get_user_room
 from app.task_names import TaskName
 from app.task_queue import DEFAULT_QUEUE, MESSAGES_QUEUE
 from app.tasks import TASKS
@@ -102,6 +104,32 @@ async def test_sockets_of_another_instance_are_closed(
         uow.close_user_sockets(member.user_id)
 
     assert await socket.wait_for_event("disconnect") == socket.reason.SERVER_DISCONNECT
+
+
+async def test_event_reaches_a_socket_that_is_closed_right_after(
+    create_member, connect_socket, runtime
+):
+    member = await create_member()
+    socket = await connect_socket(member)
+    room = get_user_room(member.user_id)
+
+    await asyncio.gather(
+        runtime.socket_server.emit("account:updated", {}, to=room),
+        runtime.socket_server.close_room(room),
+    )
+
+    assert await socket.wait_for_event("account:updated") == {}
+
+
+async def test_broadcast_to_no_user_reaches_no_socket(create_member, connect_socket, begin_uow):
+    member = await create_member()
+    socket = await connect_socket(member)
+
+    async with begin_uow() as uow:
+        uow.broadcast_event([], LikeNewEvent(priority=True))
+        uow.emit_event(member.user_id, LikeNewEvent(priority=False))
+
+    assert await socket.wait_for_event("like:new") == {"priority": False}
 
 
 @pytest.mark.parametrize(

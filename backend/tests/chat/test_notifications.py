@@ -1,10 +1,14 @@
 from datetime import timedelta
+from unittest.mock import AsyncMock
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
 
+from app.adapters import AdapterError
 from app.clock import get_now
 from app.localization import get_text
+from app.task_names import TaskName
 
 ALL_ENABLED = {"likes": True, "matches": True, "messages": True, "quietHours": True}
 
@@ -128,3 +132,38 @@ async def test_signed_out_device_gets_no_push(mateo, yuki, send_message, deliver
     await send_message(mateo)
 
     assert await deliver_pushes(yuki) == []
+
+
+@pytest.fixture
+def send_like_batch(mateo, run_task):
+    async def send_like_batch(*recipient_ids):
+        request = {"kind": "like", "sender_id": mateo.id, "conversation_id": None}
+        batch = [request | {"recipient_id": recipient_id} for recipient_id in recipient_ids]
+        await run_task(TaskName.SEND_NOTIFICATIONS, batch=batch)
+
+    return send_like_batch
+
+
+async def test_batch_gives_one_push_for_each_request(
+    yuki, create_member, send_like_batch, get_pushes
+):
+    other_recipient = await create_member()
+
+    await send_like_batch(yuki.id, other_recipient.id, yuki.id)
+
+    assert [len(await get_pushes(member)) for member in (yuki, other_recipient)] == [2, 1]
+
+
+async def test_erased_recipient_does_not_stop_the_batch(yuki, send_like_batch, get_pushes):
+    await send_like_batch(uuid4(), yuki.id)
+
+    assert len(await get_pushes(yuki)) == 1
+
+
+async def test_failed_push_does_not_stop_the_batch(yuki, send_like_batch, adapters, monkeypatch):
+    send_notification = AsyncMock(side_effect=[AdapterError("Unavailable"), None])
+    monkeypatch.setattr(adapters.push_sender, "send_notification", send_notification)
+
+    await send_like_batch(yuki.id, yuki.id)
+
+    assert send_notification.await_count == 2

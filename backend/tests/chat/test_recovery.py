@@ -15,6 +15,7 @@ async def test_message_is_stored_while_redis_is_unreachable(
     monkeypatch.setattr(runtime.rate_limiter, "hit", AsyncMock(side_effect=RedisError))
     monkeypatch.setattr(runtime.socket_server, "emit", AsyncMock(side_effect=RedisError))
     monkeypatch.setattr(runtime.task_queue, "enqueue_task", AsyncMock(side_effect=RedisError))
+    monkeypatch.setattr(runtime.task_queue, "enqueue_batch_item", AsyncMock(side_effect=RedisError))
 
     message = await send_message(mateo)
 

@@ -66,7 +66,7 @@ def get_events(runtime):
         return [
             call.args[1]
             for call in emit.call_args_list
-            if call.args[0] == event_name and call.kwargs["to"] == get_user_room(member.user_id)
+            if call.args[0] == event_name and get_user_room(member.user_id) in call.kwargs["to"]
         ]
 
     with patch.object(runtime.socket_server, "emit", wraps=runtime.socket_server.emit) as emit:

@@ -65,11 +65,13 @@ def publish_message(
     if conversation.is_visible_to_partner:
         received_message = build_chat_message(message, recipient.id, text, call)
         uow.emit_event(recipient.id, MessageNewEvent.model_validate(received_message))
+    sent_message = build_chat_message(message, message.sender_id, text, call)
+    uow.emit_event(message.sender_id, MessageNewEvent.model_validate(sent_message))
+    # Enqueuing can wait for a batch, so it follows both events.
+    if conversation.is_visible_to_partner:
         enqueue_notification(
             uow, NotificationKind.MESSAGE, recipient.id, message.sender_id, conversation.id
         )
-    sent_message = build_chat_message(message, message.sender_id, text, call)
-    uow.emit_event(message.sender_id, MessageNewEvent.model_validate(sent_message))
     return sent_message
 
 

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam
+from sqlalchemy import any_, bindparam, func
 
 from app.models import Match, MatchParticipant, Message, Translation
 from app.models.enums import TranslationStatus
@@ -15,10 +15,14 @@ from app.unit_of_work import UnitOfWork
 
 _SELECT_MESSAGE_READERS = (
     select_conversations(
-        Message.id, Match.id, MatchParticipant.user_id, viewer_id=MatchParticipant.user_id
+        Message.id,
+        Match.id,
+        func.array_agg(MatchParticipant.user_id),
+        viewer_id=MatchParticipant.user_id,
     )
     .join(Message, Message.conversation_id == Match.id)
     .where(Message.id == any_(bindparam("message_ids")))
+    .group_by(Message.id, Match.id)
 )
 
 
@@ -40,11 +44,11 @@ async def emit_translation_events(
         readers = await uow.session.execute(
             _SELECT_MESSAGE_READERS, {"message_ids": list(text_by_message_id)}
         )
-        for message_id, conversation_id, reader_id in readers:
+        for message_id, conversation_id, reader_ids in readers:
             event = MessageTranslatedEvent(
                 id=message_id, conversation_id=conversation_id, text=text_by_message_id[message_id]
             )
-            uow.emit_event(reader_id, event)
+            uow.broadcast_event(reader_ids, event)
 
 
 def _build_translated_text(row: Translation, status: TranslationStatus) -> TranslatedText:
