@@ -1,5 +1,6 @@
 """The application factory, which the production and development entry points share."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -23,10 +24,15 @@ from app.schemas.errors import ErrorResponse
 from app.services.photos.verification import MAX_FRAME_COUNT
 
 MAX_FILE_COUNT_BY_PATH = {"/photos": 1, "/verification": MAX_FRAME_COUNT}
+# At CPython's default threshold, the objects of requests in progress trigger collections that free
+# nothing. With thousands of open sockets, a full one blocks the event loop for hundreds of ms.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 
 @asynccontextmanager
-async def _close_runtime_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     yield
     await app.state.runtime.close()
 
@@ -36,7 +42,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Same Moon",
         version="1.0.0",
-        lifespan=_close_runtime_on_shutdown,
+        lifespan=_manage_lifespan,
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
