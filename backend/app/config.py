@@ -86,6 +86,7 @@ class Settings(DatabaseSettings):
     cors_origins: CommaSeparated = []
     trusted_proxies: CommaSeparated = []
     adapter_timeout_seconds: PositiveFloat = 10
+    max_pending_socket_events: PositiveInt = 100
 
     max_request_bytes: PositiveInt = 64 * KIBIBYTE
     max_socket_payload_bytes: PositiveInt = 64 * KIBIBYTE

@@ -11,6 +11,7 @@ from pydantic import ValidationError
 from app.errors import UnauthorizedError
 from app.logs import assign_request_id
 from app.models import User
+from app.routes.admission_queue import AdmissionQueue
 from app.routes.error_handlers import build_validation_error, convert_exception
 from app.runtime import Runtime
 from app.schemas.base import Schema
@@ -37,12 +38,14 @@ class SocketRoute(Generic[RequestT]):
             raise build_validation_error(error.errors()) from error
 
 
-async def _handle_connect(runtime: Runtime, socket_id: str, _environ: object, auth: object) -> None:
+async def _handle_connect(
+    runtime: Runtime, queue: AdmissionQueue, socket_id: str, _environ: object, auth: object
+) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
         if not isinstance(token, str):
             raise UnauthorizedError
-        async with begin_unit_of_work(runtime) as uow:
+        async with queue.admit_operation(), begin_unit_of_work(runtime) as uow:
             authentication = await authenticate_token(uow, token)
     except Exception as error:
         body = convert_exception(error).body
@@ -57,13 +60,18 @@ async def _handle_connect(runtime: Runtime, socket_id: str, _environ: object, au
 
 
 async def _handle_event(
-    runtime: Runtime, route: SocketRoute[Any], socket_id: str, payload: object = None, *_: object
+    runtime: Runtime,
+    queue: AdmissionQueue,
+    route: SocketRoute[Any],
+    socket_id: str,
+    payload: object = None,
+    *_: object,
 ) -> dict[str, Any]:
     assign_request_id()
     session_ids = await runtime.socket_server.get_session(socket_id)
     uow = UnitOfWork(runtime)
     try:
-        async with uow:
+        async with queue.admit_operation(), uow:
             # The session can expire, or the member be suspended, while the socket is open.
             authentication = await authenticate_session(uow, **session_ids)
             ack = await route.handler(uow, authentication.user, route.parse_request(payload))
@@ -74,6 +82,10 @@ async def _handle_event(
 
 
 def register_socket_routes(runtime: Runtime, routes: Iterable[SocketRoute[Any]]) -> None:
-    runtime.socket_server.on("connect", partial(_handle_connect, runtime))
+    queue = AdmissionQueue(
+        concurrency=runtime.settings.database_pool_size,
+        capacity=runtime.settings.max_pending_socket_events,
+    )
+    runtime.socket_server.on("connect", partial(_handle_connect, runtime, queue))
     for route in routes:
-        runtime.socket_server.on(route.event_name, partial(_handle_event, runtime, route))
+        runtime.socket_server.on(route.event_name, partial(_handle_event, runtime, queue, route))

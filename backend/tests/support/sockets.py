@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import defaultdict
+from contextlib import asynccontextmanager
 
 import aiohttp
 import pytest
@@ -33,9 +34,9 @@ class SocketClient(socketio.AsyncClient):
         return await asyncio.wait_for(self.payload_queues[name].get(), EVENT_TIMEOUT_SECONDS)
 
 
-@pytest.fixture(scope="session")
-async def server_url(app):
-    """Serve the application on loopback, in the tests' event loop."""
+@asynccontextmanager
+async def serve_app(app):
+    """Serve `app` on loopback, in the tests' event loop, and yield its URL."""
     port = find_free_port()
     config = uvicorn.Config(
         app, port=port, lifespan="off", log_config=None, timeout_graceful_shutdown=1
@@ -48,6 +49,12 @@ async def server_url(app):
     finally:
         server.should_exit = True
         await serve_task
+
+
+@pytest.fixture(scope="session")
+async def server_url(app):
+    async with serve_app(app) as url:
+        yield url
 
 
 @pytest.fixture
