@@ -58,6 +58,12 @@ async def test_deletion_closes_sockets(create_member, connect_socket):
     assert await socket.wait_for_event("disconnect") == socket.reason.SERVER_DISCONNECT
 
 
+async def test_deletion_closes_chat_for_partner(mateo, yuki, conversation_id, get_events):
+    await mateo.delete("/me")
+
+    assert await get_events(yuki, "match:ended") == [{"id": conversation_id}]
+
+
 async def test_saved_photo_url_is_not_found_after_deletion(create_member_with_files, client):
     member = await create_member_with_files()
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.catalog import INTERESTS
 from tests.support.images import upload_photo
 from tests.support.requests import get_json
 
@@ -120,11 +121,14 @@ async def test_member_is_underage_until_local_midnight(new_member, time_machine)
         ("birthDate", "2999-01-01"),
         ("birthDate", "1999-02-30"),
         ("name", "  "),
+        ("name", "a" * 41),
         ("name", "Ma\0teo"),
         ("interestedIn", []),
         ("homeCountry", "XX"),
+        ("language", "xx"),
         ("timeZone", "Mars/Olympus"),
         ("interests", ["books", "books", "travel"]),
+        ("interests", INTERESTS[:11]),
         ("distanceText", "🌷" * 301),
     ],
     ids=lambda value: ascii(value)[:24],

@@ -52,6 +52,16 @@ async def test_ipv6_clients_are_counted_by_subscriber(
     assert await request_code(proxied_app, second_address) == expected_status
 
 
+async def test_sign_in_routes_share_one_rate_limit_per_address(create_other_app):
+    client = create_client(create_other_app(sign_in_per_address_rate_limit="1/hour"))
+    await client.post("/auth/apple/nonce")
+
+    body = {"phone": "+34612345678", "code": "123456"}
+    response = await client.post("/auth/phone/verify", json=body)
+
+    assert response.status_code == 429
+
+
 @pytest.mark.parametrize(
     ("cors_origins", "is_allowed"),
     [([], False), (["https://other.example"], False), (["https://web.example"], True)],

@@ -19,3 +19,7 @@ def read_placeholders_by_key(language):
 @pytest.mark.parametrize("language", LANGUAGES)
 def test_catalog_has_the_english_keys_and_placeholders(language):
     assert read_placeholders_by_key(language) == read_placeholders_by_key(DEFAULT_LANGUAGE)
+
+
+def test_35_languages_are_supported():
+    assert len(set(LANGUAGES)) == 35

@@ -56,6 +56,12 @@ async def test_new_account_prefers_all_countries(sign_in):
     assert len((await sign_in(PHONE))["preferences"]["countries"]) == 126
 
 
+async def test_new_account_prefers_ages_18_to_99(sign_in):
+    preferences = (await sign_in(PHONE))["preferences"]
+
+    assert (preferences["ageMin"], preferences["ageMax"]) == (18, 99)
+
+
 async def test_new_account_has_the_free_daily_likes(sign_in):
     assert (await sign_in(PHONE))["allowance"]["likesRemaining"] == 10
 
@@ -148,6 +154,14 @@ async def test_new_code_restores_the_attempts(request_code, verify_code):
         await verify_code(wrong_code)
 
     assert (await verify_code(await request_code())).status_code == 200
+
+
+async def test_new_code_replaces_the_previous_one(request_code, verify_code):
+    previous_code = await request_code()
+
+    await request_code()
+
+    assert (await verify_code(previous_code)).json()["code"] == "invalid_code"
 
 
 async def test_code_is_stored_as_a_hash(request_code, begin_uow):

@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
@@ -6,6 +7,7 @@ import pytest
 from app.adapters import VerifiedTransaction
 from app.clock import get_now
 from app.models.enums import ProductId
+from app.task_names import TaskName
 from tests.support.requests import get_allowance, purchase_product
 
 PURCHASE = {"productId": "boosts_5", "storeTransactionId": "transaction-1"}
@@ -47,6 +49,22 @@ async def test_transaction_of_another_account_is_refused(create_member):
     await owner.post("/purchases", json=PURCHASE)
 
     response = await other_member.post("/purchases", json=PURCHASE)
+
+    assert (response.status_code, response.json()["code"]) == (409, "transaction_claimed")
+
+
+async def test_transaction_does_not_move_to_new_account_after_deletion(
+    create_member, run_task, time_machine
+):
+    member = await create_member()
+    await member.post("/purchases", json=PURCHASE)
+    await member.delete("/me")
+    await run_task(TaskName.ERASE_ACCOUNT, user_id=member.id)
+    time_machine.move_to(get_now() + timedelta(days=30))
+    await run_task(TaskName.PURGE_TOMBSTONES)
+    new_account = await create_member(phone=member.phone)
+
+    response = await new_account.post("/purchases", json=PURCHASE)
 
     assert (response.status_code, response.json()["code"]) == (409, "transaction_claimed")
 

@@ -50,6 +50,12 @@ async def test_each_change_appends_message(mateo, yuki, call_id, update_call, li
     ]
 
 
+async def test_declining_appends_message(yuki, update_call):
+    message = (await update_call(yuki, "declined")).json()
+
+    assert (message["sequence"], message["kind"]) == (2, "call_declined")
+
+
 async def test_history_shows_current_state_of_proposal(mateo, yuki, update_call, list_messages):
     await update_call(yuki, "declined")
 
@@ -110,6 +116,11 @@ async def test_accepted_call_is_upcoming(yuki, call_id, update_call):
     assert (call["id"], call["partnerName"]) == (call_id, "Mateo")
 
 
+@pytest.mark.usefixtures("call_id")
+async def test_unanswered_call_is_not_upcoming(yuki):
+    assert (await get_json(yuki, "/matches"))["upcomingCalls"] == []
+
+
 async def test_cancelled_call_is_not_upcoming(mateo, yuki, update_call):
     await update_call(yuki, "accepted")
 
@@ -144,3 +155,19 @@ async def test_non_participant_cannot_answer_call(create_member, update_call):
     response = await update_call(await create_member(), "accepted")
 
     assert response.status_code == 404
+
+
+async def test_suspended_member_cannot_propose_call(mateo, propose_call, sanction_member):
+    await sanction_member(mateo, "suspend")
+
+    response = await propose_call(mateo, "2099-01-01T12:00:00Z")
+
+    assert (response.status_code, response.json()["code"]) == (403, "account_suspended")
+
+
+async def test_suspended_member_cannot_accept_call(yuki, update_call, sanction_member):
+    await sanction_member(yuki, "suspend")
+
+    response = await update_call(yuki, "accepted")
+
+    assert (response.status_code, response.json()["code"]) == (403, "account_suspended")

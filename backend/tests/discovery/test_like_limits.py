@@ -4,7 +4,15 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.support.requests import get_allowance, get_json, get_user_ids, send_like, set_time_zone
+from tests.support.moderation import post_report
+from tests.support.requests import (
+    get_allowance,
+    get_json,
+    get_user_ids,
+    send_like,
+    send_pass,
+    set_time_zone,
+)
 
 NOON = datetime(2026, 3, 10, 12, tzinfo=UTC)
 
@@ -147,3 +155,13 @@ async def test_parallel_priority_likes_never_exceed_balance(create_member):
     statuses = await count_parallel_like_statuses(sender, recipients, priority=True)
 
     assert statuses == {200: 3, 403: 5}
+
+
+@pytest.mark.parametrize("exclude_sender", [send_pass, post_report])
+async def test_undelivered_like_is_charged(create_member, exclude_sender):
+    sender, recipient = await create_member(), await create_member()
+    await exclude_sender(recipient, sender)
+
+    await send_like(sender, recipient)
+
+    assert (await get_allowance(sender))["likesRemaining"] == 9

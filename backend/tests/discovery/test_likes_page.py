@@ -40,11 +40,12 @@ async def test_like_event_does_not_identify_sender(create_member, get_events):
     assert await get_events(viewer, "like:new") == [{"priority": False}]
 
 
-async def test_buying_plus_reveals_senders(create_member):
+@pytest.mark.parametrize("product_id", ["plus_monthly", "unlimited_monthly"])
+async def test_buying_subscription_reveals_senders(create_member, product_id):
     viewer, sender = await create_member(), await create_member()
     await send_like(sender, viewer)
 
-    await purchase_product(viewer, "plus_monthly")
+    await purchase_product(viewer, product_id)
 
     [like] = (await get_json(viewer, "/likes"))["items"]
     assert like["profile"]["userId"] == sender.id
@@ -152,3 +153,21 @@ async def test_like_from_member_with_one_approved_photo_is_not_delivered(create_
 
     assert (await get_json(viewer, "/likes"))["totalCount"] == 0
     assert await get_events(viewer, "like:new") == []
+
+
+async def test_like_appears_once_its_sender_has_two_approved_photos(create_member):
+    viewer, sender = await create_member(), await create_member(photo_count=1)
+    await send_like(sender, viewer)
+
+    await upload_photo(sender)
+
+    assert (await get_json(viewer, "/likes"))["totalCount"] == 1
+
+
+async def test_like_stays_listed_when_its_sender_pauses(create_member):
+    viewer, sender = await create_member(), await create_member()
+    await send_like(sender, viewer)
+
+    (await sender.patch("/me", json={"paused": True})).raise_for_status()
+
+    assert (await get_json(viewer, "/likes"))["totalCount"] == 1

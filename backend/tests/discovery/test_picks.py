@@ -109,6 +109,18 @@ async def test_pick_disappears_when_its_member_pauses(create_member):
     assert await get_user_ids(viewer, "/picks") == []
 
 
+async def test_new_preferences_do_not_change_picks_of_same_day(create_member):
+    viewer = await create_member(countries=["ES"])
+    picked = await create_member(home_country="ES")
+    await create_member(home_country="JP")
+    await viewer.get("/picks")
+
+    preferences = {"countries": ["JP"], "ageMin": 18, "ageMax": 99, "genders": ["woman"]}
+    (await viewer.put("/preferences", json=preferences)).raise_for_status()
+
+    assert await get_user_ids(viewer, "/picks") == [picked.id]
+
+
 async def test_empty_picks_are_chosen_again_on_same_day(create_member):
     viewer = await create_member()
     await viewer.get("/picks")

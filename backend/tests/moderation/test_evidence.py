@@ -4,8 +4,9 @@ import pytest
 from sqlalchemy import func, select
 
 from app.clock import get_now
-from app.models import Translation
+from app.models import Message, Report, Translation
 from app.task_names import TaskName
+from tests.support.members import insert_rows
 from tests.support.requests import get_json
 
 
@@ -48,6 +49,19 @@ async def test_evidence_has_both_sides_of_the_chat_in_order(
 
     assert list_message_texts(report) == ["Hola", "Dame dinero"]
     assert [message["fromReported"] for message in report["messages"]] == [False, True]
+
+
+async def test_evidence_has_the_last_200_messages(
+    reporter, reported, conversation_id, report_member, moderator, begin_uow
+):
+    message = {"conversation_id": conversation_id, "sender_id": reported.id, "language": "es"}
+    rows = [message | {"sequence": sequence, "text": str(sequence)} for sequence in range(1, 202)]
+    async with begin_uow() as uow:
+        await insert_rows(uow, Message, rows)
+
+    report = await get_json(moderator, await report_member(reported, reporter))
+
+    assert list_message_texts(report) == [row["text"] for row in rows[1:]]
 
 
 async def test_evidence_omits_chats_with_other_members(
@@ -200,6 +214,18 @@ async def test_expired_evidence_leaves_no_translation(
 
     async with begin_uow() as uow:
         assert await uow.session.scalar(select(func.count()).select_from(Translation)) == 0
+
+
+async def test_note_is_erased_with_the_evidence(
+    reported, report_member, moderator, erase_evidence, begin_uow
+):
+    report_url = await report_member(reported, note="Es una estafa")
+    await moderator.post(f"{report_url}/decision", json={"action": "dismiss"})
+
+    await erase_evidence(after=timedelta(days=90))
+
+    async with begin_uow() as uow:
+        assert list(await uow.session.scalars(select(Report.note))) == [None]
 
 
 async def test_evidence_of_open_report_never_expires(

@@ -98,6 +98,16 @@ async def test_suspension_closes_chat_for_partner(
     assert await get_events(partner, "match:ended") == [{"id": match_id}]
 
 
+async def test_suspended_member_can_read_messages(
+    mateo, yuki, send_message, list_messages, sanction_member
+):
+    await send_message(mateo)
+
+    await sanction_member(yuki, "suspend")
+
+    assert len(await list_messages(yuki)) == 1
+
+
 async def test_lifting_suspension_restores_matches(
     member, create_member, create_match, sanction_member, moderator
 ):
@@ -158,6 +168,28 @@ async def test_banned_member_sees_reason_and_support_address(member, sanction_me
     error = response.json()
     assert response.status_code == 401
     assert (error["banReason"], error["supportEmail"]) == ("scam", settings.support_email)
+
+
+async def test_ban_closes_sockets(member, sanction_member, connect_socket):
+    socket = await connect_socket(member)
+
+    await sanction_member(member, "ban")
+
+    assert await socket.wait_for_event("disconnect") == socket.reason.SERVER_DISCONNECT
+
+
+async def test_ban_closes_chat_for_partner(
+    mateo, yuki, conversation_id, sanction_member, get_events
+):
+    await sanction_member(mateo, "ban")
+
+    assert await get_events(yuki, "match:ended") == [{"id": conversation_id}]
+
+
+async def test_saved_photo_url_is_not_found_after_ban(member, sanction_member, client):
+    await sanction_member(member, "ban")
+
+    assert (await client.get(member.photos[0]["url"])).status_code == 404
 
 
 async def test_banned_phone_number_cannot_sign_in(member, sanction_member, sign_in_by_phone):

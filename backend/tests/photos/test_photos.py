@@ -48,6 +48,13 @@ async def test_seventh_photo_is_refused(create_member):
     assert (response.status_code, response.json()["code"]) == (422, "too_many_photos")
 
 
+async def test_removed_photo_counts_toward_the_six(create_member_with_files, sanction_member):
+    member = await create_member_with_files(photo_count=6)
+    await sanction_member(member, "remove_photo", photoId=member.photos[0]["id"])
+
+    assert (await post_photo(member)).json()["code"] == "too_many_photos"
+
+
 async def test_parallel_uploads_never_exceed_six_photos(create_member):
     member = await create_member(photo_count=0)
 

@@ -109,6 +109,31 @@ async def test_rejected_upload_keeps_badge(verified_member):
     assert await get_status(verified_member) == "verified"
 
 
+async def test_approval_of_pending_photo_keeps_badge(member, moderator, set_fakes, run_tasks):
+    await set_fakes(photo_checker="pending")
+    photo = await upload_photo(member)
+    await submit_frames(member)
+    await run_tasks()
+
+    decision_url = f"/moderation/photos/{photo['id']}/decision"
+    (await moderator.post(decision_url, json={"approved": True})).raise_for_status()
+
+    assert await get_status(member) == "verified"
+
+
+async def test_pending_photo_is_not_compared(member, adapters, set_fakes, run_tasks, monkeypatch):
+    compare_faces = AsyncMock(wraps=adapters.face_matcher.compare_faces)
+    monkeypatch.setattr(adapters.face_matcher, "compare_faces", compare_faces)
+    await set_fakes(photo_checker="pending")
+    await upload_photo(member)
+
+    await submit_frames(member)
+    await run_tasks()
+
+    _, photos = compare_faces.call_args.args
+    assert len(photos) == 3
+
+
 async def test_photo_change_voids_pending_attempt(member, run_tasks, list_media_files):
     await submit_frames(member)
 
