@@ -4,10 +4,11 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import aliased
 
 from app.clock import get_now
 from app.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
-from app.models import CallProposal, Match, User
+from app.models import CallProposal, Match, MatchParticipant, User
 from app.models.enums import CallState, MessageKind
 from app.schemas.call import Call, UpcomingCall
 from app.schemas.errors import ErrorCode
@@ -15,6 +16,7 @@ from app.schemas.message import ChatMessage
 from app.services.chat.conversations import Conversation, select_conversations
 from app.services.chat.message_store import append_message
 from app.services.chat.messages import authorize_message, publish_message
+from app.services.safety.visibility import VIEWER_ID
 from app.unit_of_work import UnitOfWork
 
 # The app schedules a reminder for each of them, and iOS keeps at most 64 local notifications.
@@ -31,11 +33,20 @@ _NEXT_STATES = {
     CallState.ACCEPTED: {CallState.CANCELLED},
 }
 
-_SELECT_UPCOMING_CALLS = (
-    select_conversations(CallProposal, User.name)
-    .join(CallProposal, CallProposal.conversation_id == Match.id)
+# Few matches have an upcoming call. MATERIALIZED makes PostgreSQL check only those for visibility.
+_ACCEPTED_CALL = aliased(
+    CallProposal,
+    select(CallProposal)
+    .join(MatchParticipant, MatchParticipant.match_id == CallProposal.conversation_id)
+    .where(MatchParticipant.user_id == VIEWER_ID)
     .where(CallProposal.state == CallState.ACCEPTED, CallProposal.starts_at > bindparam("now"))
-    .order_by(CallProposal.starts_at)
+    .cte()
+    .prefix_with("MATERIALIZED"),
+)
+_SELECT_UPCOMING_CALLS = (
+    select_conversations(_ACCEPTED_CALL, User.name)
+    .join(_ACCEPTED_CALL, _ACCEPTED_CALL.conversation_id == Match.id)
+    .order_by(_ACCEPTED_CALL.starts_at)
     .limit(MAX_UPCOMING_CALL_COUNT)
 )
 
