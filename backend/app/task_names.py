@@ -15,6 +15,7 @@ class TaskName(StrEnum):
     MATCH_FACES = auto()
     PURGE_TOMBSTONES = auto()
     RECHECK_PHOTO = auto()
+    RENEW_SUBSCRIPTION = auto()
     RETRY_FACE_MATCHES = auto()
     RETRY_PHOTO_CHECKS = auto()
     SEND_NOTIFICATIONS = auto()

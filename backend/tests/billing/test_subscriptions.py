@@ -35,6 +35,25 @@ def set_plus_expiry(adapters, monkeypatch):
     return set_expiry
 
 
+@pytest.fixture
+def end_subscription_month(time_machine, run_task, run_tasks):
+    async def end_subscription_month():
+        time_machine.move_to(TOMORROW)
+        await run_task(TaskName.EXPIRE_SUBSCRIPTIONS)
+        await run_tasks()
+
+    return end_subscription_month
+
+
+@pytest.fixture
+async def subscriber(create_member, set_plus_expiry):
+    """A member whose purchased month of Plus ends at `TOMORROW`."""
+    member = await create_member()
+    set_plus_expiry(TOMORROW)
+    await purchase_product(member, "plus_monthly")
+    return member
+
+
 @pytest.mark.parametrize("tier", ["plus", "unlimited"])
 async def test_subscription_sets_tier_until_stores_end_date(create_member, tier):
     account = await purchase_product(await create_member(), f"{tier}_monthly")
@@ -111,6 +130,31 @@ async def test_restore_applies_renewal_by_store(create_member, set_plus_expiry):
     account = await purchase_product(member, "plus_monthly", "transaction-1")
 
     assert account["tierExpiresAt"] == "2026-05-01T12:00:00Z"
+
+
+async def test_renewal_by_store_applies_without_restore(
+    subscriber, set_plus_expiry, end_subscription_month
+):
+    set_plus_expiry(NOW.replace(month=4))
+
+    await end_subscription_month()
+
+    account = await get_json(subscriber, "/me")
+    assert (account["tier"], account["tierExpiresAt"]) == ("plus", "2026-04-01T12:00:00Z")
+
+
+async def test_subscription_without_renewal_ends(subscriber, end_subscription_month):
+    await end_subscription_month()
+
+    assert (await get_json(subscriber, "/me"))["tier"] == "free"
+
+
+async def test_refunded_subscription_is_not_renewed(subscriber, adapters, end_subscription_month):
+    adapters.purchase_verifier.verify_transaction.return_value = None
+
+    await end_subscription_month()
+
+    assert (await get_json(subscriber, "/me"))["tier"] == "free"
 
 
 async def test_restore_of_ended_subscription_grants_nothing(create_member, set_plus_expiry):

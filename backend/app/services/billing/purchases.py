@@ -1,6 +1,8 @@
 """Records store transactions. Only what the `PurchaseVerifier` confirms is granted, and once."""
 
 import logging
+from contextlib import suppress
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
@@ -11,6 +13,7 @@ from app.models import Purchase, User
 from app.models.enums import ProductId, PurchaseType
 from app.schemas.billing import PurchaseRequest
 from app.schemas.errors import ErrorCode
+from app.schemas.events import AccountUpdatedEvent
 from app.services.adapter_calls import call_adapter
 from app.services.billing.allowances import lock_allowance
 from app.services.billing.subscriptions import SUBSCRIPTION_TIERS, start_subscription_month
@@ -38,6 +41,19 @@ async def record_purchase(uow: UnitOfWork, user: User, request: PurchaseRequest)
     elif is_new:
         allowance.purchased_boost_balance += BOOST_PACK_SIZES.get(transaction.product_id, 0)
         allowance.priority_like_balance += PRIORITY_LIKE_PACK_SIZES.get(transaction.product_id, 0)
+
+
+async def renew_subscription(uow: UnitOfWork, purchase_id: UUID) -> None:
+    """Verify an ended subscription again, because the store renews it without the app."""
+    purchase = await uow.session.get_one(Purchase, purchase_id)
+    user = await uow.session.get_one(User, purchase.user_id)
+    request = PurchaseRequest(
+        product_id=purchase.product_id, store_transaction_id=purchase.store_transaction_id
+    )
+    # After a refusal or a failure of the verifier, the member can still restore the purchase.
+    with suppress(InvalidFieldError, UnavailableError):
+        await record_purchase(uow, user, request)
+        uow.emit_event(user.id, AccountUpdatedEvent())
 
 
 async def _verify_transaction(uow: UnitOfWork, request: PurchaseRequest) -> VerifiedTransaction:

@@ -9,6 +9,7 @@ from app.models import Allowance, Purchase, User
 from app.models.enums import ProductId, Tier
 from app.schemas.events import AccountUpdatedEvent
 from app.services.billing.allowances import get_effective_tier
+from app.task_names import TaskName
 from app.unit_of_work import UnitOfWork
 
 SUBSCRIPTION_TIERS = {
@@ -52,11 +53,15 @@ async def expire_subscriptions(uow: UnitOfWork) -> None:
         .with_for_update(key_share=True, skip_locked=True)
     )
     for user, allowance in result.all():
+        ended_at = user.tier_expires_at
         user.tier, user.tier_expires_at = Tier.FREE, None
         allowance.monthly_boost_balance = 0
-        unexpired_purchases = await uow.session.scalars(
-            select(Purchase).where(Purchase.user_id == user.id, Purchase.expires_at > now)
+        purchases = await uow.session.scalars(
+            select(Purchase).where(Purchase.user_id == user.id, Purchase.expires_at >= ended_at)
         )
-        for purchase in unexpired_purchases:
-            start_subscription_month(user, allowance, purchase.product_id, purchase.expires_at)
+        for purchase in purchases:
+            if purchase.expires_at == ended_at:
+                uow.enqueue_task(TaskName.RENEW_SUBSCRIPTION, purchase_id=purchase.id)
+            else:
+                start_subscription_month(user, allowance, purchase.product_id, purchase.expires_at)
         uow.emit_event(user.id, AccountUpdatedEvent())
