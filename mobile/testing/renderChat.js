@@ -1,5 +1,5 @@
 import ChatScreen from '../src/components/conversations/ChatScreen';
-import useMatches from '../src/state/hooks/useMatches';
+import useMatchList from '../src/state/hooks/useMatchList';
 import { CONVERSATION_ID } from './chatFactories';
 import { advanceTime } from './device';
 import { renderWithProviders } from './renderWithProviders';
@@ -7,7 +7,7 @@ import { renderWithProviders } from './renderWithProviders';
 const ROUTE = { params: { conversationId: CONVERSATION_ID } };
 
 // As in the app, the Matches list is loaded before a chat opens.
-const ChatAfterMatches = () => (useMatches().isLoading ? null : <ChatScreen route={ROUTE} />);
+const ChatAfterMatches = () => (useMatchList().isLoading ? null : <ChatScreen route={ROUTE} />);
 
 /** Renders the chat that `serveConversation` serves. Requires Jest's fake timers. */
 export const renderChat = async (options) => {

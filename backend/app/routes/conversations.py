@@ -22,7 +22,7 @@ async def list_messages(
 
 
 @router.post("/conversations/{conversationId}/read", status_code=HTTPStatus.NO_CONTENT)
-async def mark_conversation_read(
+async def record_read_receipt(
     uow: Uow, user: CurrentUser, conversation_id: ConversationId, body: ReadReceiptRequest
 ) -> None:
-    await message_history.mark_conversation_read(uow, user, conversation_id, body.sequence)
+    await message_history.record_read_receipt(uow, user, conversation_id, body.sequence)

@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from app.services.accounts.ages import calculate_age, calculate_birth_date_bounds
+from app.services.accounts.ages import calculate_birth_date_bounds, count_full_years
 
 ONE_DAY = timedelta(days=1)
 
@@ -15,5 +15,5 @@ def test_birth_date_bounds_cover_exactly_the_age_range(today, age_min, age_max):
     earliest, latest = calculate_birth_date_bounds(age_min, age_max, today)
 
     birth_dates = [earliest - ONE_DAY, earliest, latest, latest + ONE_DAY]
-    ages = [calculate_age(birth_date, today) for birth_date in birth_dates]
+    ages = [count_full_years(birth_date, today) for birth_date in birth_dates]
     assert ages == [age_max + 1, age_max, age_min, age_min - 1]

@@ -19,7 +19,7 @@ export const conversationsApi = baseApi.injectEndpoints({
         params,
       }),
     }),
-    markConversationRead: build.mutation({
+    recordReadReceipt: build.mutation({
       query: ({ conversationId, ...data }) => ({
         method: 'POST',
         url: `/conversations/${conversationId}/read`,

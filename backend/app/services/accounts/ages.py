@@ -8,7 +8,7 @@ from app.models import User
 from app.services.accounts.local_time import get_local_date
 
 
-def calculate_age(birth_date: date, today: date) -> int:
+def count_full_years(birth_date: date, today: date) -> int:
     is_before_birthday = (today.month, today.day) < (birth_date.month, birth_date.day)
     return today.year - birth_date.year - int(is_before_birthday)
 
@@ -17,7 +17,7 @@ def calculate_user_age(user: User) -> int | None:
     """Return the age on the user's local date, or None for a user without a profile."""
     if user.birth_date is None:
         return None
-    return calculate_age(user.birth_date, get_local_date(user.time_zone, get_now()))
+    return count_full_years(user.birth_date, get_local_date(user.time_zone, get_now()))
 
 
 def calculate_birth_date_bounds(age_min: int, age_max: int, today: date) -> tuple[date, date]:

@@ -9,7 +9,7 @@ from app.models.preferences import MIN_AGE
 from app.schemas.account import Account
 from app.schemas.errors import ErrorCode
 from app.schemas.profile import ProfileRequest
-from app.services.accounts.ages import calculate_age
+from app.services.accounts.ages import count_full_years
 from app.services.accounts.local_time import get_local_date
 from app.services.accounts.own_account import build_account
 from app.services.accounts.public_profiles import get_profile_source
@@ -45,7 +45,7 @@ def _validate_birth_date(request: ProfileRequest) -> None:
     if request.birth_date > today:
         raise InvalidFieldError("birthDate", "birthDate is in the future")
 
-    age = calculate_age(request.birth_date, today)
+    age = count_full_years(request.birth_date, today)
     if age > MAX_PLAUSIBLE_AGE:
         raise InvalidFieldError("birthDate", f"Age {age} exceeds {MAX_PLAUSIBLE_AGE}")
     if age < MIN_AGE:

@@ -67,7 +67,7 @@ async def list_messages(
     )
 
 
-async def mark_conversation_read(
+async def record_read_receipt(
     uow: UnitOfWork, viewer: User, conversation_id: UUID, sequence: int
 ) -> None:
     """Mark the messages up to `sequence` as read. An older receipt changes nothing."""

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import useMatches from '../../state/hooks/useMatches';
+import useMatchList from '../../state/hooks/useMatchList';
 import useServerNow from '../../state/hooks/useServerNow';
 import { useStyles } from '../../theme';
 import AppRefreshControl from '../layout/AppRefreshControl';
@@ -23,7 +23,7 @@ const MatchesScreen = () => {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const now = useServerNow();
-  const matches = useMatches();
+  const matches = useMatchList();
   const { items, error, isLoading, refetch, fetchNextPage, upcomingCalls } = matches;
   const newMatches = items.filter((match) => !match.lastMessage);
   const conversations = items.filter((match) => match.lastMessage);

@@ -1,9 +1,9 @@
 import useLikes from './useLikes';
-import useMatches from './useMatches';
+import useMatchList from './useMatchList';
 
 const useTabBadges = () => ({
   likeCount: useLikes().totalCount,
-  unreadCount: useMatches().totalUnreadCount ?? 0,
+  unreadCount: useMatchList().totalUnreadCount ?? 0,
 });
 
 export default useTabBadges;

@@ -19,7 +19,7 @@ import { subtractLike } from './outboxSelectors';
 import { failEntry, removeEntry } from './outboxSlice';
 
 const { createLike, createPass, listLikes } = discoveryApi.endpoints;
-const { markConversationRead } = conversationsApi.endpoints;
+const { recordReadReceipt } = conversationsApi.endpoints;
 
 // These refusals show that the cached account is out of date.
 const ACCOUNT_ERROR_CODES = ['account_banned', 'account_suspended', 'limit', 'unauthorized'];
@@ -65,7 +65,7 @@ const sendPass = (body, entryId) => async (dispatch, getState) => {
 };
 
 const sendReadReceipt = (body, entryId) => async (dispatch, getState) => {
-  const { error } = await dispatch(markConversationRead.initiate(body, { track: false }));
+  const { error } = await dispatch(recordReadReceipt.initiate(body, { track: false }));
   if (error) return error;
 
   dispatch(removeEntry(entryId));

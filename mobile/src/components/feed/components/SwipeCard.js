@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import useCardMotion, { EXIT_DURATION_MS } from '../hooks/useCardMotion';
 import { SWIPE_ACTIONS } from '../utils/swipeActions';
-import ProfileCard from './ProfileCard';
+import MemberCard from './MemberCard';
 import SwipeStamp from './SwipeStamp';
 
 export const STACK_OFFSET = 10;
@@ -59,7 +59,7 @@ const SwipeCard = ({
     <Animated.View aria-hidden={!isTop} style={[styles.layer, !isTop && styles.inert, depthStyle]}>
       <GestureDetector gesture={panGesture.withTestId(`swipe-${userId}`)}>
         <Animated.View style={[styles.card, motionStyle]}>
-          <ProfileCard
+          <MemberCard
             profile={profile}
             shouldIgnorePress={() => !isTop || isDisplaced()}
             onOpenProfile={onOpenProfile}

@@ -14,7 +14,7 @@ import { fakeServer } from '../../../../testing/fakeServer';
 import { fakeSocket } from '../../../../testing/fakeSocket';
 import { renderWithProviders } from '../../../../testing/renderWithProviders';
 import { safetyApi } from '../../../api/safetyApi';
-import useMatches from '../../../state/hooks/useMatches';
+import useMatchList from '../../../state/hooks/useMatchList';
 import { clearSession } from '../../../state/sessionThunks';
 import useCallReminders from './useCallReminders';
 import usePushRegistration from './usePushRegistration';
@@ -26,7 +26,7 @@ const CALL = buildCall({
 });
 
 const ReminderListener = () => {
-  useMatches();
+  useMatchList();
   usePushRegistration();
   useCallReminders();
 };

@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import useAccount from '../../../state/hooks/useAccount';
-import ProfileCard from '../../feed/components/ProfileCard';
+import MemberCard from '../../feed/components/MemberCard';
 import buildOwnPublicProfile from '../../profile/utils/buildOwnPublicProfile';
-import { calculateAge, isCalendarDate } from '../utils/birthDate';
+import { countFullYears, isCalendarDate } from '../utils/birthDate';
 
 /** The member's feed card, with the unsaved values of the form behind `control`. */
 const DraftProfileCard = ({ control }) => {
@@ -13,9 +13,9 @@ const DraftProfileCard = ({ control }) => {
   const values = useWatch({ control });
   // During onboarding, `account.profile` is null.
   const profile = { sourceLanguage: i18n.language, ...account.profile, ...values };
-  if (isCalendarDate(values.birthDate)) profile.age = calculateAge(values.birthDate);
+  if (isCalendarDate(values.birthDate)) profile.age = countFullYears(values.birthDate);
 
-  return <ProfileCard profile={buildOwnPublicProfile({ ...account, profile })} />;
+  return <MemberCard profile={buildOwnPublicProfile({ ...account, profile })} />;
 };
 
 export default DraftProfileCard;

@@ -24,7 +24,7 @@ export const isCalendarDate = (birthDate) => {
 };
 
 /** Returns the age on the device's date `today`. February 29 counts as March 1 in common years. */
-export const calculateAge = (birthDate, today = new Date()) => {
+export const countFullYears = (birthDate, today = new Date()) => {
   const [year, month, day] = birthDate.split('-').map(Number);
   const currentMonth = today.getMonth() + 1;
   const isBeforeBirthday =

@@ -1,10 +1,10 @@
-import { calculateAge, getDatePartOrder, isCalendarDate, isDatePartComplete } from './birthDate';
+import { countFullYears, getDatePartOrder, isCalendarDate, isDatePartComplete } from './birthDate';
 
 test.each([
   [new Date(2026, 1, 28, 23, 59), 17],
   [new Date(2026, 2, 1, 0, 0), 18],
 ])('on %s, someone born on 2008-02-29 is %i', (today, expectedAge) => {
-  expect(calculateAge('2008-02-29', today)).toBe(expectedAge);
+  expect(countFullYears('2008-02-29', today)).toBe(expectedAge);
 });
 
 test.each(['', '1995--07', '1995-02-29', '1995-13-01', '95-01-01', '1995-00-10'])(

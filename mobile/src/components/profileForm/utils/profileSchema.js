@@ -2,7 +2,7 @@ import { array, object, string } from 'yup';
 
 import catalog from '../../../api/generated/catalog.json';
 import { countCodePoints } from '../../../utils/text';
-import { calculateAge, isCalendarDate, padBirthDate } from './birthDate';
+import { countFullYears, isCalendarDate, padBirthDate } from './birthDate';
 
 export const PROFILE_LIMITS = catalog.limits.ProfileRequest;
 
@@ -16,7 +16,7 @@ const buildTextSchema = ({ maxLength }, requiredMessage) =>
 
 const validateBirthDate = (birthDate, { createError }) => {
   if (!isCalendarDate(birthDate)) return false;
-  const age = calculateAge(birthDate);
+  const age = countFullYears(birthDate);
   if (age < 0 || age > MAX_AGE) return false;
   return age >= MIN_AGE || createError({ message: 'errors.underage' });
 };

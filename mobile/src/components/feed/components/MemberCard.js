@@ -26,7 +26,7 @@ const MIN_DETAILED_CARD_HEIGHT = 280;
  * `shouldIgnorePress()` tells a tap from the release that ends a drag.
  * @param {{profile: import('../../../api/generated/schema').PublicProfile}} props
  */
-const ProfileCard = ({ profile, onOpenProfile, onComment, shouldIgnorePress = () => false }) => {
+const MemberCard = ({ profile, onOpenProfile, onComment, shouldIgnorePress = () => false }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactLayout();
@@ -112,7 +112,7 @@ const ProfileCard = ({ profile, onOpenProfile, onComment, shouldIgnorePress = ()
   );
 };
 
-export default ProfileCard;
+export default MemberCard;
 
 const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
   StyleSheet.create({

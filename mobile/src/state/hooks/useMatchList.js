@@ -5,9 +5,9 @@ import { selectMatches } from '../conversations/matchesCache';
 import usePagedList from './usePagedList';
 
 /** The matches by last activity. `totalUnreadCount` and `upcomingCalls` are set once loaded. */
-const useMatches = () => {
+const useMatchList = () => {
   const list = usePagedList(useListMatchesInfiniteQuery());
   return { ...list, items: useSelector(selectMatches) };
 };
 
-export default useMatches;
+export default useMatchList;
