@@ -1,9 +1,10 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { setNetworkConnected } from '../../testing/device';
+import { advanceTime, setNetworkConnected } from '../../testing/device';
 import { buildAccount } from '../../testing/factories';
 import { buildToken, fakeServer } from '../../testing/fakeServer';
+import { emitAndWait } from '../../testing/fakeTimerActions';
 import { pressButton } from '../../testing/interactions';
 import { createTestStore } from '../../testing/testStore';
 import AppProviders from '../context/AppProviders';
@@ -46,6 +47,18 @@ test('a member with a profile starts on the Feed tab', async () => {
   await renderApp(buildAccount());
 
   expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+});
+
+test('a new like raises the badge of the Likes tab', async () => {
+  fakeServer.respond('GET /likes', { items: [], nextCursor: null, totalCount: 0 });
+  await renderApp(buildAccount());
+  await advanceTime();
+  const like = { priority: false, preview: 'data:image/png;base64,AAAA' };
+  fakeServer.respond('GET /likes', { items: [like], nextCursor: null, totalCount: 1 });
+
+  await emitAndWait('like:new', { priority: false });
+
+  expect(screen.getByRole('tab', { name: 'Likes, new: 1' })).toBeOnTheScreen();
 });
 
 test('losing the connection is announced to screen readers', async () => {

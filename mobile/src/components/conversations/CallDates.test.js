@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { ACCOUNT_ID, buildCall, CONVERSATION_ID } from '../../../testing/chatFactories';
+import { advanceTime } from '../../../testing/device';
 import { buildAccount } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
 import { pressAndWait } from '../../../testing/fakeTimerActions';
@@ -88,6 +89,26 @@ test('accepting an invitation leaves one card in its new state', async () => {
   await pressAndWait('Accept');
 
   expect(screen.getByTestId('call-card')).toHaveTextContent(/Accepted/);
+});
+
+test('Decline declines an invitation', async () => {
+  storeCallMessage();
+  await renderChat();
+
+  await pressAndWait('Decline');
+
+  expect(fakeServer.getRequestBodies('PATCH /calls/call-1')).toEqual([{ state: 'declined' }]);
+});
+
+test('the invited member can cancel an accepted call', async () => {
+  storeCallMessage({ state: 'accepted' });
+  await renderChat();
+  await pressAndWait('Cancel call');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel call' }).at(-1));
+  await advanceTime();
+
+  expect(fakeServer.getRequestBodies('PATCH /calls/call-1')).toEqual([{ state: 'cancelled' }]);
 });
 
 test('the proposer can only cancel', async () => {

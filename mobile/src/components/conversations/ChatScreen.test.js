@@ -34,6 +34,14 @@ test('an incoming bubble toggles to its original', async () => {
   expect(screen.getByText('Original 1')).toBeOnTheScreen();
 });
 
+test('a message is tagged while its translation is pending', async () => {
+  server.storeMessage({ text: { status: 'pending', translatedText: null } });
+
+  await renderChat();
+
+  expect(screen.getByText('Translating…')).toBeOnTheScreen();
+});
+
 test('a bubble that was tapped while translating still shows its translation', async () => {
   const message = server.storeMessage({ text: { status: 'pending', translatedText: null } });
   await renderChat();
@@ -84,6 +92,19 @@ test('Retry sends a failed message', async () => {
   await pressAndWait('Retry');
 
   expect(screen.getByText(/^Sent /)).toBeOnTheScreen();
+});
+
+test('a confirmed Delete removes a failed message', async () => {
+  await renderChat();
+  fakeSocket.acknowledge = () => undefined;
+  await sendText('Hello');
+  await advanceTime(60_000);
+  await pressAndWait('Delete');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await advanceTime();
+
+  expect(screen.queryByText('Hello', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -171,6 +192,20 @@ test('the asleep hint appears when the active hours of the other member end', as
   await advanceTime(61_000);
 
   expect(screen.getByText(/^Yuki is probably asleep/)).toBeOnTheScreen();
+});
+
+test('the menu reports the other member with the chat as context', async () => {
+  fakeServer.respond('POST /reports', null);
+  await renderChat();
+  await pressAndWait('More options');
+  await pressAndWait('Report');
+  fireEvent.press(screen.getByRole('radio', { name: 'Harassment' }));
+
+  await pressAndWait('Send report');
+
+  expect(fakeServer.getRequestBodies('POST /reports')).toMatchObject([
+    { reportedId: 'user-yuki', context: 'chat' },
+  ]);
 });
 
 test('Unmatch asks before it ends the match', async () => {

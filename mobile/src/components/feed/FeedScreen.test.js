@@ -8,6 +8,7 @@ import { fakeServer } from '../../../testing/fakeServer';
 import { enterText, pressButton } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import navigationRef from '../../navigation/navigationRef';
+import { MINUTE_MS } from '../../utils/timeZones';
 import FeedScreen from './FeedScreen';
 import useRefusedLikeListener from './hooks/useRefusedLikeListener';
 
@@ -59,6 +60,51 @@ beforeEach(() => {
   fakeServer.respond('GET /feed', { items: [YUKI, HANA], nextCursor: null });
   fakeServer.respond('POST /likes', { match: null });
   fakeServer.respond('POST /passes', null);
+});
+
+test.each([
+  ['the country', /Japan$/],
+  ['what the member is looking for', 'Relationship'],
+  ['the distance approach', 'Open to relocate'],
+  ['the translated text', 'Calls on Sunday mornings.'],
+  ['the interests', 'Hiking'],
+])('a card shows %s', async (_, expectedText) => {
+  fakeServer.respond('GET /feed', { items: [YUKI], nextCursor: null });
+
+  await renderFeed();
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('a card with verified=%s has %i badges', async (verified, expectedCount) => {
+  fakeServer.respond('GET /feed', { items: [{ ...YUKI, verified }], nextCursor: null });
+
+  await renderFeed();
+
+  expect(screen.queryAllByRole('img', { name: 'Verified' })).toHaveLength(expectedCount);
+});
+
+test('the header shows the countdown of a running Boost', async () => {
+  const boostUntil = new Date(Date.now() + 25 * MINUTE_MS).toISOString();
+
+  await renderWithProviders(<FeedScreen />, { account: buildAccount({ boostUntil }) });
+
+  await findTopCard('Yuki');
+  expect(screen.getByRole('button', { name: /^Boost time left: 2\d:/ })).toBeOnTheScreen();
+});
+
+test('the next page follows the last card of the first', async () => {
+  fakeServer.respond('GET /feed', ({ params }) =>
+    params.cursor ? { items: [HANA], nextCursor: null } : { items: [YUKI], nextCursor: 'page-2' },
+  );
+  await renderFeed();
+
+  await pressButton('Pass');
+
+  expect(await findTopCard('Hana')).toBeOnTheScreen();
 });
 
 describe('dragging', () => {

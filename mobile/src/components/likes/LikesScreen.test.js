@@ -48,6 +48,25 @@ test('Like back sends a like to the sender', async () => {
   );
 });
 
+test('Pass sends a pass for the sender', async () => {
+  fakeServer.respond('POST /passes', null);
+  await renderLikes([buildLike()]);
+
+  await pressButton('Pass: Yuki');
+
+  await waitFor(() =>
+    expect(fakeServer.getRequestBodies('POST /passes')).toEqual([{ toUserId: 'user-yuki' }]),
+  );
+});
+
+test('a comment is shown translated', async () => {
+  const comment = buildTranslatedText({ translatedText: 'Lovely photo!' });
+
+  await renderLikes([buildLike({ comment })]);
+
+  expect(await screen.findByText('Lovely photo!')).toBeOnTheScreen();
+});
+
 test('the scam warning of a comment opens the report sheet', async () => {
   await renderLikes([buildLike({ comment: buildTranslatedText(), scamWarning: true })]);
 

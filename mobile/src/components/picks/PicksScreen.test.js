@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPublicProfile } from '../../../testing/factories';
+import { buildAccount, buildPublicProfile } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
-import { pressButton } from '../../../testing/interactions';
+import { enterText, pressButton } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { MINUTE_MS } from '../../utils/timeZones';
 import PicksScreen from './PicksScreen';
@@ -17,9 +17,9 @@ const buildPage = (items, minutesUntilRefresh = 570) => ({
   refreshesAt: new Date(Date.now() + minutesUntilRefresh * MINUTE_MS).toISOString(),
 });
 
-const renderPicks = (response) => {
+const renderPicks = (response, options) => {
   fakeServer.respond('GET /picks', response);
-  return renderWithProviders(<PicksScreen />);
+  return renderWithProviders(<PicksScreen />, options);
 };
 
 test.each([
@@ -38,6 +38,31 @@ test('the header counts down to the next set', async () => {
   await renderPicks(buildPage([buildPick()]));
 
   expect(await screen.findByLabelText(/^New in 9 h \d+ min$/)).toBeOnTheScreen();
+});
+
+test('a pick can get a Priority Like', async () => {
+  const allowance = { ...buildAccount().allowance, priorityLikeBalance: 1 };
+  fakeServer.respond('POST /likes', { match: null });
+  await renderPicks(buildPage([buildPick()]), { account: buildAccount({ allowance }) });
+
+  await pressButton('Priority Like: Yuki');
+
+  await waitFor(() =>
+    expect(fakeServer.getRequestBodies('POST /likes')).toMatchObject([{ priority: true }]),
+  );
+});
+
+test('a pick can be liked with a comment', async () => {
+  fakeServer.respond('POST /likes', { match: null });
+  await renderPicks(buildPage([buildPick()]));
+  await pressButton('Like with a comment: Yuki');
+  await enterText('Your comment', 'Hello!');
+
+  await pressButton('Send like');
+
+  await waitFor(() =>
+    expect(fakeServer.getRequestBodies('POST /likes')).toMatchObject([{ comment: 'Hello!' }]),
+  );
 });
 
 test('answering the last pick shows the finished state', async () => {

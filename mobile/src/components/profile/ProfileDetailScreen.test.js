@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPublicProfile, buildTranslatedText } from '../../../testing/factories';
+import {
+  buildAccount,
+  buildPhoto,
+  buildPublicProfile,
+  buildTranslatedText,
+} from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
-import { pressButton } from '../../../testing/interactions';
+import { answerDialog, pressButton } from '../../../testing/interactions';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import useLikes from '../../state/hooks/useLikes';
 import ProfileDetailScreen from './ProfileDetailScreen';
@@ -15,8 +20,8 @@ const ProfileAboveLikes = () => {
   return <ProfileDetailScreen />;
 };
 
-const renderProfile = () =>
-  renderWithProviders(<ProfileAboveLikes />, { params: { userId: YUKI.userId } });
+const renderProfile = (options) =>
+  renderWithProviders(<ProfileAboveLikes />, { params: { userId: YUKI.userId }, ...options });
 
 const respondWithProfile = (overrides) =>
   fakeServer.respond(PROFILE_ROUTE, { ...YUKI, swiped: false, ...overrides });
@@ -26,6 +31,14 @@ const respondWithLike = () => {
   const like = { id: 'like-1', priority: false, profile: YUKI, comment, scamWarning: false };
   fakeServer.respond('GET /likes', { items: [like], nextCursor: null, totalCount: 1 });
 };
+
+test('every photo is shown', async () => {
+  respondWithProfile({ photos: ['a', 'b', 'c', 'd'].map((id) => buildPhoto({ id })) });
+
+  await renderProfile();
+
+  expect(await screen.findAllByLabelText(/^Yuki, photo \d of 4$/)).toHaveLength(4);
+});
 
 test('Show original reveals the text as it was written', async () => {
   respondWithProfile();
@@ -69,6 +82,33 @@ describe('Like', () => {
 
     expect(getCurrentRoute().name).toBe('Tabs');
   });
+});
+
+test('Priority Like sends a like with priority', async () => {
+  const allowance = { ...buildAccount().allowance, priorityLikeBalance: 1 };
+  respondWithProfile();
+  fakeServer.respond('POST /likes', { match: null });
+  await renderProfile({ account: buildAccount({ allowance }) });
+
+  await pressButton('Priority Like');
+
+  await waitFor(() =>
+    expect(fakeServer.getRequestBodies('POST /likes')).toMatchObject([{ priority: true }]),
+  );
+});
+
+test('the menu blocks the member', async () => {
+  respondWithProfile();
+  fakeServer.respond('POST /blocks', null);
+  await renderProfile();
+  await pressButton('More options');
+  await pressButton('Block');
+  await screen.findByText('Block Yuki?');
+
+  await answerDialog('Block');
+
+  await screen.findByText('You blocked Yuki.');
+  expect(fakeServer.getRequestBodies('POST /blocks')).toEqual([{ blockedId: YUKI.userId }]);
 });
 
 test('a profile that was already swiped has no Like button', async () => {

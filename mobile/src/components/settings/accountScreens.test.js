@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildAccount } from '../../../testing/factories';
 import { fakeServer } from '../../../testing/fakeServer';
@@ -21,6 +22,19 @@ test('the Pause switch pauses the profile', async () => {
   await pressControl('switch', /^Pause my profile/);
 
   expect(fakeServer.getRequests('PATCH /me')[0].body).toEqual({ paused: true });
+});
+
+test.each([
+  ['Terms', 'termsUrl'],
+  ['Privacy Policy', 'privacyUrl'],
+  [/^Contact support/, 'supportEmail'],
+])('the link %s opens the configured %s', async (name, settingName) => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const { services } = await renderScreen(<AccountSettingsScreen />);
+
+  await pressControl('link', name);
+
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining(services.links[settingName]));
 });
 
 test('Download my data shares the export as a JSON file', async () => {
