@@ -93,6 +93,8 @@ export const accountApi = baseApi.injectEndpoints({
     submitVerification: build.mutation({
       query: ({ frames }) => buildUploadRequest('/verification', 'frames', frames),
       onQueryStarted: cacheReturnedAccount,
+      // The result can arrive before this response, whose pending status would overwrite it.
+      invalidatesTags: ['Account'],
     }),
   }),
 });

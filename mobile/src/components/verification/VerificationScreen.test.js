@@ -66,11 +66,29 @@ test('a scan takes a forward frame and a head-turn frame, then is pending', asyn
   await startScan();
   expect(screen.getByText('Turn your head to one side')).toBeOnTheScreen();
   expect(mockTakePicture).toHaveBeenCalledTimes(1);
+  fakeServer.respond('GET /me', buildAccountWithStatus('pending'));
 
   await advanceTime(HEAD_TURN_DURATION_MS);
 
   expect(await screen.findByText('We’re checking your selfie')).toBeOnTheScreen();
   expect(mockTakePicture).toHaveBeenCalledTimes(2);
+});
+
+test('a result that arrives before the upload response is kept', async () => {
+  let finishUpload;
+  fakeServer.respond(
+    'POST /verification',
+    () => new Promise((resolve) => (finishUpload = resolve)),
+  );
+  await startScan();
+  await advanceTime(HEAD_TURN_DURATION_MS);
+  fakeServer.respond('GET /me', buildAccountWithStatus('verified'));
+  await act(async () => fakeSocket.emit('account:updated', {}));
+  await advanceTime(1000);
+
+  await act(async () => finishUpload(buildAccountWithStatus('pending')));
+
+  expect(await screen.findByText('You’re verified')).toBeOnTheScreen();
 });
 
 test('leaving during a scan uploads nothing', async () => {
