@@ -1,5 +1,5 @@
-// Writes the country and language names of every app language from CLDR, because Hermes has no
-// Intl.DisplayNames.
+// Writes the country, language and time zone city names of every app language from CLDR, because
+// Hermes has no Intl.DisplayNames.
 import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
@@ -43,6 +43,27 @@ const readNativeLanguageName = (language) => {
   return name[0].toLocaleUpperCase(language) + name.slice(1);
 };
 
+// CLDR files a zone under its first alias, such as Asia/Calcutta for Asia/Kolkata.
+const timeZones = Object.values(require('cldr-bcp47/bcp47/timezone.json').keyword.u.tz)
+  .filter((entry) => entry._alias?.includes('/'))
+  .map((entry) => {
+    const [cldrId] = entry._alias.split(' ');
+    return { cldrId, ianaId: entry._iana ?? cldrId };
+  });
+
+/** Devices report either id. A city that is spelled as in its id is omitted. */
+const readCityNames = (language) => {
+  const locale = getCldrCode(language);
+  const file = require(`cldr-dates-full/main/${locale}/timeZoneNames.json`);
+  const { zone } = file.main[locale].dates.timeZoneNames;
+  return Object.fromEntries(
+    timeZones.flatMap(({ cldrId, ianaId }) => {
+      const name = cldrId.split('/').reduce((node, key) => node?.[key], zone)?.exemplarCity;
+      return [cldrId, ianaId].filter((id) => !id.endsWith(`/${name}`)).map((id) => [id, name]);
+    }),
+  );
+};
+
 const mapCodes = (codes, readName) =>
   Object.fromEntries(codes.map((code) => [code, readName(code)]));
 
@@ -50,6 +71,7 @@ const formatLoader = (language) => {
   const names = {
     countries: mapCodes(catalog.countries, (country) => readCountryName(country, language)),
     languages: mapCodes(catalog.languages, (code) => readLanguageName(code, language)),
+    cities: readCityNames(language),
   };
   return `  ${language}: () => (${JSON.stringify(names)}),`;
 };

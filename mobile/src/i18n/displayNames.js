@@ -25,6 +25,10 @@ export const getLanguageName = (language) => getNames().languages[language];
 
 export const getNativeLanguageName = (language) => nativeNames.languages[language];
 
+/** Returns the city of an IANA zone in the interface language: "Tokio" in German for Asia/Tokyo. */
+export const getTimeZoneCity = (timeZone) =>
+  getNames().cities[timeZone] ?? timeZone.split('/').pop().replaceAll('_', ' ');
+
 const searchCatalog = (listName, query, getSortName, getKeyword) => {
   const { compare } = new Intl.Collator(i18n.language);
   const nameTables = [getNames(), getNames(DEFAULT_LANGUAGE), nativeNames, alternativeNames];

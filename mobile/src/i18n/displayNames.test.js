@@ -3,6 +3,7 @@ import {
   getCountryLabel,
   getCountryName,
   getLanguageName,
+  getTimeZoneCity,
   searchCountries,
   searchLanguages,
 } from './displayNames';
@@ -46,4 +47,15 @@ test.each(catalog.languages)('every country and language has a name in %s', (lan
   ];
 
   expect(names).not.toContain(undefined);
+});
+
+test.each([
+  ['America/Argentina/Buenos_Aires', 'en', 'Buenos Aires'],
+  ['Asia/Calcutta', 'en', 'Kolkata'],
+  ['Asia/Kolkata', 'hi', 'कोलकाता'],
+  ['Asia/Tokyo', 'ja', '東京'],
+])('the city of %s in %s is "%s"', (timeZone, language, expectedCity) => {
+  activateLanguage(language);
+
+  expect(getTimeZoneCity(timeZone)).toBe(expectedCity);
 });

@@ -24,9 +24,6 @@ export const listCountryTimeZones = (country) => moment.tz.zonesForCountry(count
 export const listTimeZones = () =>
   [...new Set(moment.tz.countries().flatMap(listCountryTimeZones))].sort();
 
-/** Returns "Buenos Aires" for America/Argentina/Buenos_Aires. */
-export const getTimeZoneCity = (timeZone) => timeZone.split('/').pop().replaceAll('_', ' ');
-
 /** Returns a moment in `timeZone`. An instant is a Date, an ISO string or epoch milliseconds. */
 export const createZonedMoment = (instant, timeZone) => moment.tz(new Date(instant), timeZone);
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getNativeLanguageName } from '../../i18n/displayNames';
+import { getNativeLanguageName, getTimeZoneCity } from '../../i18n/displayNames';
 import { selectPushPermission } from '../../state/deviceSlice';
 import useAccount from '../../state/hooks/useAccount';
-import { getTimeZoneCity } from '../../utils/timeZones';
 import useIsCompactLayout from '../layout/hooks/useIsCompactLayout';
 import ListRow from '../layout/ListRow';
 import RowGroup from '../layout/RowGroup';

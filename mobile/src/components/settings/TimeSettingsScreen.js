@@ -6,11 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useUpdateAccountMutation } from '../../api/accountApi';
 import useAccount from '../../state/hooks/useAccount';
 import useServerNow from '../../state/hooks/useServerNow';
-import {
-  getDeviceTimeZone,
-  getTimeDifferenceMinutes,
-  getTimeZoneCity,
-} from '../../utils/timeZones';
+import { getTimeZoneCity } from '../../i18n/displayNames';
+import { getDeviceTimeZone, getTimeDifferenceMinutes } from '../../utils/timeZones';
 import Banner from '../layout/Banner';
 import Button from '../layout/Button';
 import useRequestFeedback from '../layout/hooks/useRequestFeedback';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import useServerNow from '../../../state/hooks/useServerNow';
 import { useTimeFormat } from '../../../utils/timeFormat';
-import { getTimeZoneCity } from '../../../utils/timeZones';
+import { getTimeZoneCity } from '../../../i18n/displayNames';
 import SelectRow from './SelectRow';
 import TimeZoneList from './TimeZoneList';
 

@@ -5,7 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useConfirm } from '../../../context/DialogContext';
 import { selectIsAppActive, selectIsSocketConnected } from '../../../state/connectionSlice';
 import { selectDeviceState, updateDeviceState } from '../../../state/deviceSlice';
-import { getDeviceTimeZone, getTimeZoneCity } from '../../../utils/timeZones';
+import { getTimeZoneCity } from '../../../i18n/displayNames';
+import { getDeviceTimeZone } from '../../../utils/timeZones';
 import useAccountSetting from './useAccountSetting';
 
 const selectIsActiveAndOnline = (state) =>
