@@ -47,6 +47,12 @@ test('a report and its decision', async ({ createMember }) => {
   await captureScreen(page, 'moderation-remove-photo');
   await getButton(page, 'Close').click();
 
+  for (const action of ['Dismiss', 'Warn', 'Suspend']) {
+    await getButton(page, action).click();
+    await captureScreen(page, `moderation-${action.toLowerCase()}-dialog`);
+    await answerDialog(page, 'Cancel');
+  }
+
   await getButton(page, 'Ban').click();
   await captureScreen(page, 'moderation-ban-dialog');
   await decideReport(await createMember('robin'), marco, { action: 'suspend' });

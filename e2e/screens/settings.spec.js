@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { scrollToElement } from '../support/input';
 import { getButton, getHeading } from '../support/locators';
 import { answerDialog, clickRow, openSetting, openTab } from '../support/navigation';
+import { stubResponse } from '../support/network';
 import { captureScreen, captureState } from '../support/screenshots';
 
 test('profile tab', async ({ createMember, openApp }) => {
@@ -31,6 +32,18 @@ test('profile tab of a paused member with a long name', async ({ createMember, o
   await openTab(page, 'profile');
   await expect(getButton(page, 'Resume')).toBeVisible();
   await captureScreen(page, 'settings-profile-tab-paused');
+});
+
+test('photos in review and rejected', async ({ createMember, createDevice }) => {
+  const noah = await createMember('noah');
+  const account = await noah.callApi('GET /me');
+  Object.assign(account.photos[1], { moderation: 'pending' });
+  Object.assign(account.photos[2], { moderation: 'rejected', rejectReason: 'no_face' });
+  const page = await createDevice(noah);
+  await stubResponse(page, '/me', { json: account });
+  await page.goto('/');
+  await openSetting(page, 'Edit profile');
+  await captureState(page, 'settings-edit-unapproved-photos', 'In review');
 });
 
 test('edit profile', async ({ createMember, openApp }) => {

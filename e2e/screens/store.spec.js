@@ -13,6 +13,14 @@ test.beforeEach(async ({ createMember }) => {
   await createMember('yuki');
 });
 
+test('store loading', async ({ openApp }) => {
+  const page = await openApp(mateo);
+  await setAppFake(page, 'billing', 'slow');
+  await getButton(page, 'Like').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'store-loading');
+});
+
 test('store', async ({ openApp }) => {
   const page = await openApp(mateo);
   await setAppFake(page, 'billing', 'unavailable');

@@ -5,6 +5,7 @@ import { getFakeOutcome } from './outcomes';
 
 const HISTORY_STORAGE_KEY = 'sameMoon.fake.billingHistory';
 const PAYMENT_DURATION_MS = 500;
+const SLOW_RESPONSE_MS = 8000;
 const DISPLAY_PRICES = {
   plus_monthly: '€12.99',
   unlimited_monthly: '€24.99',
@@ -16,8 +17,10 @@ const DISPLAY_PRICES = {
 
 const readHistory = async () => JSON.parse(await AsyncStorage.getItem(HISTORY_STORAGE_KEY)) ?? [];
 
+const waitForDuration = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+
 const waitForOutcome = async () => {
-  await new Promise((resolve) => setTimeout(resolve, PAYMENT_DURATION_MS));
+  await waitForDuration(PAYMENT_DURATION_MS);
   const outcome = await getFakeOutcome('billing');
   if (outcome === 'failure') throw new Error('The billing fake is set to outcome=failure');
   return outcome;
@@ -26,7 +29,9 @@ const waitForOutcome = async () => {
 /** An app store that charges nothing. Like a store account, its history belongs to the device. */
 const billing = {
   getProducts: async () => {
-    if ((await getFakeOutcome('billing')) === 'unavailable') return [];
+    const outcome = await getFakeOutcome('billing');
+    if (outcome === 'unavailable') return [];
+    if (outcome === 'slow') await waitForDuration(SLOW_RESPONSE_MS);
     return Object.entries(DISPLAY_PRICES).map(([productId, displayPrice]) => ({
       productId,
       displayPrice,

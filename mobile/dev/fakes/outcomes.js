@@ -6,7 +6,10 @@ export const APP_FAKES = {
   camera: { label: 'Selfie camera', outcomes: ['device', 'samples', 'denied'] },
   push: { label: 'Notification permission', outcomes: ['granted', 'undetermined', 'denied'] },
   appleAuth: { label: 'Sign in with Apple', outcomes: ['success', 'cancellation', 'failure'] },
-  billing: { label: 'Billing', outcomes: ['success', 'cancellation', 'failure', 'unavailable'] },
+  billing: {
+    label: 'Billing',
+    outcomes: ['success', 'cancellation', 'failure', 'slow', 'unavailable'],
+  },
 };
 
 const getStorageKey = (fakeName) => `sameMoon.fake.${fakeName}`;
